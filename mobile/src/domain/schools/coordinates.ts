@@ -1,0 +1,20 @@
+export interface Coordinates {
+  latitude: number;
+  longitude: number;
+}
+
+const EARTH_RADIUS_KILOMETERS = 6371;
+
+function toRadians(degrees: number): number {
+  return (degrees * Math.PI) / 180;
+}
+
+/** Great-circle distance by the haversine formula. */
+export function getDistanceKilometers(from: Coordinates, to: Coordinates): number {
+  const latitudeTerm = Math.sin(toRadians(to.latitude - from.latitude) / 2) ** 2;
+  const longitudeTerm = Math.sin(toRadians(to.longitude - from.longitude) / 2) ** 2;
+  const haversine =
+    latitudeTerm +
+    Math.cos(toRadians(from.latitude)) * Math.cos(toRadians(to.latitude)) * longitudeTerm;
+  return 2 * EARTH_RADIUS_KILOMETERS * Math.asin(Math.sqrt(Math.min(1, haversine)));
+}
