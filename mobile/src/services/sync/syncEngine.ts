@@ -1,0 +1,136 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { TABLE_NAMES, type TableName } from '../database/syncedTables';
+import type { AccountStorage } from './accountStorage';
+import {
+  applySyncReply,
+  buildSyncRequest,
+  listAllRows,
+  listAnsweredIds,
+  type SyncReply,
+  type SyncRequest,
+} from './syncExchange';
+
+export type SyncFailure = 'server' | 'storage';
+
+export interface SyncStatus {
+  isSyncing: boolean;
+  /** What stopped the latest run, or null if it succeeded. */
+  failure: SyncFailure | null;
+}
+
+export interface SyncEngine {
+  status: StoreApi<SyncStatus>;
+  /**
+   * Uploads and downloads until nothing is left. A call during a run joins it and adds one more
+   * exchange. Never rejects: a failure is reported in `status` and retried with backoff.
+   */
+  sync(): Promise<void>;
+  /** Enables `sync` and runs it. */
+  start(): Promise<void>;
+  /** Disables `sync` and cancels the retry. */
+  stop(): void;
+}
+
+export interface SyncEngineOptions {
+  storage: AccountStorage;
+  sendRequest: (request: SyncRequest) => Promise<SyncReply>;
+  /** Called when the rows of `tables`, or their upload state, have changed. */
+  onChange: (tables: readonly TableName[]) => void;
+}
+
+const FIRST_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 60_000;
+
+class ServerFailure extends Error {}
+
+export function createSyncEngine({
+  storage,
+  sendRequest,
+  onChange,
+}: SyncEngineOptions): SyncEngine {
+  const status = createStore<SyncStatus>(() => ({ isSyncing: false, failure: null }));
+  let isStarted = false;
+  let isExchangeNeeded = false;
+  let currentRun: Promise<void> = Promise.resolve();
+  let retryDelayMs = FIRST_RETRY_DELAY_MS;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  async function fetchReply(request: SyncRequest): Promise<SyncReply> {
+    try {
+      return await sendRequest(request);
+    } catch (error) {
+      throw new ServerFailure('POST /sync failed', { cause: error });
+    }
+  }
+
+  /** Runs one request and reply, and returns whether rows are left in either direction. */
+  async function exchangeRows(): Promise<boolean> {
+    const { request, isTruncated } = await storage.runExclusive(buildSyncRequest);
+    // After a sign-out, the API client may already hold another account's token.
+    if (!isStarted) {
+      return false;
+    }
+    const reply = await fetchReply(request);
+    const outcome = await storage.runExclusive((handles) =>
+      applySyncReply(handles, request, reply),
+    );
+    if (outcome === 'restarted') {
+      onChange(TABLE_NAMES);
+      return true;
+    }
+    onChange(TABLE_NAMES.filter((table) => request[table].length + reply[table].length > 0));
+    const unansweredCount = listAllRows(request).length - listAnsweredIds(request, reply).length;
+    if (unansweredCount > 0) {
+      throw new ServerFailure(`POST /sync left ${unansweredCount} uploaded rows unanswered`);
+    }
+    return reply.hasMore || isTruncated;
+  }
+
+  function scheduleRetry(): void {
+    // The jitter spreads out the devices that lost the server at the same moment.
+    retryTimer = setTimeout(() => void sync(), retryDelayMs * (0.5 + Math.random() / 2));
+    retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+  }
+
+  async function runExchanges(): Promise<void> {
+    clearTimeout(retryTimer);
+    status.setState({ isSyncing: true });
+    try {
+      while (isStarted && isExchangeNeeded) {
+        isExchangeNeeded = false;
+        const hasMoreRows = await exchangeRows();
+        isExchangeNeeded ||= hasMoreRows;
+      }
+      retryDelayMs = FIRST_RETRY_DELAY_MS;
+      status.setState({ isSyncing: false, failure: null });
+    } catch (error) {
+      const failure = error instanceof ServerFailure ? 'server' : 'storage';
+      status.setState({ isSyncing: false, failure });
+      if (isStarted) {
+        scheduleRetry();
+      }
+    }
+  }
+
+  function sync(): Promise<void> {
+    isExchangeNeeded = true;
+    if (isStarted && !status.getState().isSyncing) {
+      currentRun = runExchanges();
+    }
+    return currentRun;
+  }
+
+  return {
+    status,
+    sync,
+    start() {
+      isStarted = true;
+      return sync();
+    },
+    stop() {
+      isStarted = false;
+      clearTimeout(retryTimer);
+    },
+  };
+}
