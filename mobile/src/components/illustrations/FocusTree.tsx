@@ -2,8 +2,9 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
+import type { TreeAppearance } from '../../domain/statistics/treeAppearance';
 import { ShapePaths } from './ShapePaths';
-import { createTreeDrawing, TREE_BOUNDS, type TreeAppearance } from './treeShapes';
+import { createTreeDrawing, TREE_BOUNDS } from './treeShapes';
 
 interface FocusTreeProps extends Partial<TreeAppearance> {
   /** The width and height, in points. */

@@ -1,3 +1,4 @@
+import type { TreeAppearance } from '../../domain/statistics/treeAppearance';
 import { treeColors } from '../../styles/illustrationPalette';
 import {
   createCirclePath,
@@ -6,13 +7,6 @@ import {
   type Point,
   type Shape,
 } from './shapes';
-
-export interface TreeAppearance {
-  /** From 0, a seedling, to 1, a full tree. */
-  growth: number;
-  fruitCount: number;
-  isAbandoned: boolean;
-}
 
 /** Shapes with the foot of the trunk at the origin, to be scaled about that origin. */
 export interface TreeDrawing {
