@@ -1,0 +1,3 @@
+from deskmate.feature import Feature
+
+feature = Feature()

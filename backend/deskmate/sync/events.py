@@ -1,0 +1,4 @@
+from deskmate.core.events import ServerEvent
+from deskmate.sync.schemas import SyncChanged
+
+SYNC_CHANGED = ServerEvent("sync:changed", SyncChanged)

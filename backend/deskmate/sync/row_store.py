@@ -1,0 +1,139 @@
+"""Bulk reads and writes of synced rows.
+
+Rows cross the database connection as JSON in both directions. PostgreSQL converts a page of them
+several times faster than Python does value by value.
+"""
+
+from collections.abc import Sequence
+from typing import Any, Generic, NamedTuple, TypeVar
+from uuid import UUID
+
+from pydantic.alias_generators import to_camel
+from pydantic_core import to_json
+from sqlalchemy import (
+    BigInteger,
+    Column,
+    Integer,
+    Text,
+    Uuid,
+    any_,
+    bindparam,
+    cast,
+    func,
+    inspect,
+    literal_column,
+    select,
+    true,
+)
+from sqlalchemy.dialects.postgresql import ARRAY, JSON, insert
+from sqlmodel.sql.sqltypes import UTCDateTime
+
+from deskmate.core.context import Context
+from deskmate.sync.models import FocusSession, SyncedTable, Todo
+from deskmate.sync.schemas import FocusSessionRow, SyncedRow, TodoRow
+
+RowT = TypeVar("RowT", bound=SyncedRow)
+
+# The format of JavaScript's `toISOString`. Connections use the UTC time zone.
+_TIMESTAMP_FORMAT = literal_column("""'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'""", Text)
+
+
+class StoredRow(NamedTuple):
+    revision: int
+    json: str
+
+
+class RowStore(Generic[RowT]):
+    """Reads and writes the table of `model`, whose rows the app sees as `schema`."""
+
+    def __init__(self, model: type[SyncedTable], schema: type[RowT]) -> None:
+        self.schema = schema
+        table = inspect(model, raiseerr=True).local_table
+        field_names = list(schema.model_fields)
+
+        uploads = func.json_populate_recordset(
+            literal_column(f"NULL::{table.name}"), cast(bindparam("rows", type_=Text), JSON)
+        ).table_valued(*field_names, with_ordinality="ordinality")
+        insert_uploads = insert(table).from_select(
+            ["user_id", "revision", *field_names],
+            select(
+                bindparam("owner_id", type_=Uuid),
+                bindparam("base_revision", type_=BigInteger) + uploads.c.ordinality,
+                *(uploads.c[name] for name in field_names),
+            ),
+        )
+        self._upsert = insert_uploads.on_conflict_do_update(
+            index_elements=[table.c.user_id, table.c.id],
+            set_={name: insert_uploads.excluded[name] for name in ["revision", *field_names]},
+            where=insert_uploads.excluded.updated_at > table.c.updated_at,
+        ).returning(table.c.id)
+
+        fields = (
+            select(*(_format_column(table.c[name]).label(to_camel(name)) for name in field_names))
+            .correlate(table)
+            .lateral()
+        )
+        select_rows = (
+            select(table.c.revision, cast(func.row_to_json(fields.table_valued()), Text))
+            .join_from(table, fields, true())
+            .where(table.c.user_id == bindparam("user_id"))
+        )
+        self._select_by_ids = select_rows.where(
+            table.c.id == any_(bindparam("ids", type_=ARRAY(Uuid)))
+        )
+        self._select_changes = (
+            select_rows.where(
+                table.c.revision > bindparam("after_revision"),
+                table.c.revision <= bindparam("last_revision"),
+            )
+            .order_by(table.c.revision)
+            .limit(bindparam("row_limit", type_=Integer))
+        )
+
+    async def upsert_rows(
+        self, context: Context, *, user_id: UUID, rows: Sequence[RowT], base_revision: int
+    ) -> Sequence[UUID]:
+        """Store each row that is newer than its stored version, and return the ids of those.
+
+        `rows` have distinct ids, and use the `len(rows)` revisions after `base_revision`.
+        """
+        if not rows:
+            return []
+        rows_json = to_json(rows, by_alias=False).decode()
+        result = await context.execute(
+            self._upsert, {"owner_id": user_id, "base_revision": base_revision, "rows": rows_json}
+        )
+        return result.scalars().all()
+
+    async def fetch_rows(
+        self, context: Context, *, user_id: UUID, ids: Sequence[UUID]
+    ) -> list[StoredRow]:
+        if not ids:
+            return []
+        result = await context.execute(self._select_by_ids, {"user_id": user_id, "ids": ids})
+        return [StoredRow(*row) for row in result.all()]
+
+    async def fetch_changes(
+        self, context: Context, *, user_id: UUID, revisions: range, row_limit: int
+    ) -> list[StoredRow]:
+        """Return the first `row_limit` rows whose revision is in `revisions`, oldest first."""
+        if not revisions:
+            return []
+        parameters = {
+            "user_id": user_id,
+            "after_revision": revisions.start - 1,
+            "last_revision": revisions[-1],
+            "row_limit": row_limit,
+        }
+        result = await context.execute(self._select_changes, parameters)
+        return [StoredRow(*row) for row in result.all()]
+
+
+def _format_column(column: Column[Any]) -> Any:
+    return (
+        func.to_char(column, _TIMESTAMP_FORMAT) if isinstance(column.type, UTCDateTime) else column
+    )
+
+
+TODO_STORE = RowStore(Todo, TodoRow)
+SESSION_STORE = RowStore(FocusSession, FocusSessionRow)

@@ -1,0 +1,4 @@
+from deskmate.feature import Feature
+from deskmate.users.router import router
+
+feature = Feature(routers=[router])

@@ -1,0 +1,22 @@
+from dataclasses import dataclass
+from uuid import UUID
+
+from deskmate.users.schemas import Profile
+
+
+@dataclass(frozen=True)
+class ProfileUpdated:
+    previous: Profile
+    current: Profile
+
+
+@dataclass(frozen=True)
+class UserSuspended:
+    user_id: UUID
+
+
+@dataclass(frozen=True)
+class UserDeleting:
+    """Published just before the user's row, and every row that references it, is deleted."""
+
+    user_id: UUID

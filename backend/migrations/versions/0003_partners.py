@@ -1,0 +1,12 @@
+"""Create follows, presence, rankings and co-studies."""
+
+revision = "0003"
+down_revision = "0002"
+
+
+def upgrade() -> None:
+    pass
+
+
+def downgrade() -> None:
+    pass
