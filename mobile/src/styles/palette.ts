@@ -3,6 +3,8 @@ export const lightPalette = {
   surface: '#FFFFFF',
   surfaceVariant: '#F1F2F6',
   outline: '#E4E4EA',
+  /** The track of a switch that is off. */
+  inactive: '#C6C6D2',
   text: '#17171C',
   textSecondary: '#64646F',
   /** Text and icons on a fill of `text`, `accent` or `error`. */
@@ -27,6 +29,7 @@ export const darkPalette: Palette = {
   surface: '#191926',
   surfaceVariant: '#242435',
   outline: '#2C2C40',
+  inactive: '#4A4A62',
   text: '#F4F4F8',
   textSecondary: '#A2A2B5',
   textInverse: '#17171C',

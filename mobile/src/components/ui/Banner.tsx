@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useIsOnline } from '../../hooks/network/useIsOnline';
+import { usePalette } from '../../styles/theme';
+import { radius, sizes, spacing } from '../../styles/tokens';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { getToneColors, type Tone } from './tones';
+import { Touchable } from './Touchable';
+
+interface BannerProps {
+  message: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Banner({
+  message,
+  tone = 'warning',
+  icon = 'alert-circle-outline',
+  action,
+}: BannerProps): ReactElement {
+  const { content, fill } = getToneColors(usePalette(), tone);
+  return (
+    <Row role="alert" gap="sm" style={[styles.banner, { backgroundColor: fill }]}>
+      <Icon name={icon} size={18} tint={content} />
+      <Text variant="captionStrong" style={[styles.message, { color: content }]}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable onPress={action.onPress} style={styles.action}>
+          <Text variant="captionStrong" style={[styles.actionLabel, { color: content }]}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+/** Renders nothing while online. The default message suits data that syncs later. */
+export function OfflineBanner({ message }: { message?: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  if (isOnline) return null;
+  return <Banner icon="cloud-offline-outline" message={message ?? t('common.offline.willSync')} />;
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: 14, borderRadius: radius.field },
+  message: { flex: 1, paddingVertical: 10 },
+  action: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    maxWidth: '40%',
+    justifyContent: 'center',
+    paddingLeft: spacing.xs,
+  },
+  actionLabel: { textDecorationLine: 'underline', textAlign: 'right' },
+});

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { Snackbar } from 'react-native-paper';
+
+import { hideToast, useToastStore } from '../../store/toastStore';
+import { radius } from '../../styles/tokens';
+
+/** Clears the tab bar and a screen's footer button. */
+const BOTTOM_OFFSET = 76;
+
+export function ToastHost(): ReactElement | null {
+  const toast = useToastStore((state) => state.toast);
+  if (!toast) return null;
+  return (
+    <KeyboardStickyView style={styles.position}>
+      <Snackbar
+        key={toast.id}
+        visible
+        elevation={0}
+        duration={toast.action ? 6000 : 3500}
+        action={toast.action}
+        onDismiss={() => hideToast(toast.id)}
+        style={styles.toast}
+      >
+        {toast.message}
+      </Snackbar>
+    </KeyboardStickyView>
+  );
+}
+
+const styles = StyleSheet.create({
+  position: { position: 'absolute', inset: 0, bottom: BOTTOM_OFFSET, pointerEvents: 'box-none' },
+  toast: { borderRadius: radius.field, marginHorizontal: 12 },
+});
