@@ -1,0 +1,5 @@
+// Metro resolves an imported asset file to its number in the asset registry.
+declare module '*.jpg' {
+  const assetId: number;
+  export default assetId;
+}

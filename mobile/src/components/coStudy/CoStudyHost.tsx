@@ -1,0 +1,3 @@
+export function CoStudyHost(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CoStudyInvitations(): null {
+  return null;
+}

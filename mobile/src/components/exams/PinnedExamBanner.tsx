@@ -1,0 +1,3 @@
+export function PinnedExamBanner(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StudyingNowSummary(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PresenceHost(): null {
+  return null;
+}

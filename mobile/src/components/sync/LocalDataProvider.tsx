@@ -1,0 +1,10 @@
+import type { ReactNode } from 'react';
+
+export function LocalDataProvider({
+  children,
+}: {
+  userId: string;
+  children: ReactNode;
+}): ReactNode {
+  return children;
+}

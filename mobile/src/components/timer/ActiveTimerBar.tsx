@@ -1,0 +1,3 @@
+export function ActiveTimerBar(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TimerHost(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TodayTodos(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NotesFeedScreen(): null {
+  return null;
+}

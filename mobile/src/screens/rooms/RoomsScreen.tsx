@@ -1,0 +1,3 @@
+export function RoomsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FocusScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TodoListScreen(): null {
+  return null;
+}
