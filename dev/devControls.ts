@@ -17,11 +17,17 @@ export interface StandInCall {
   payload: unknown;
 }
 
-interface DevControlsState {
+export interface DevControlsState {
   deniedPermissions: PermissionName[];
   /** Why the simulated app is in the background, or null in the foreground. */
   backgroundReason: BackgroundReason | null;
   isOffline: boolean;
+  /** Added to the app's wall clock. */
+  wallOffsetMs: number;
+  /** Added to the app's monotonic clock. */
+  monotonicOffsetMs: number;
+  /** Added to the server's clock for this app's requests. */
+  serverOffsetMs: number;
   calls: StandInCall[];
 }
 
@@ -32,12 +38,16 @@ export interface DevControls {
   recordCall(name: string, payload?: unknown): void;
 }
 
-export function createDevControls(): DevControls {
+export function createDevControls(initialState?: Partial<DevControlsState>): DevControls {
   const store = createStore<DevControlsState>(() => ({
     deniedPermissions: [],
     backgroundReason: null,
     isOffline: false,
+    wallOffsetMs: 0,
+    monotonicOffsetMs: 0,
+    serverOffsetMs: 0,
     calls: [],
+    ...initialState,
   }));
   return {
     store,

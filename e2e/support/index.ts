@@ -1,0 +1,5 @@
+export * from './api';
+export * from './benchmark';
+export * from './captureScreen';
+export * from './devActions';
+export * from './fixtures';
