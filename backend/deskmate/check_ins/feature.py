@@ -1,3 +1,4 @@
+from deskmate.check_ins.router import router
 from deskmate.feature import Feature
 
-feature = Feature()
+feature = Feature(routers=[router])

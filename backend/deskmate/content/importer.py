@@ -1,7 +1,36 @@
+"""Imports the starter content: one JSON file per table, each row with a unique `key`."""
+
+import json
 from pathlib import Path
+from uuid import UUID, uuid5
+
+from sqlalchemy.dialects.postgresql import insert
 
 from deskmate.core.context import Context
+from deskmate.core.database import Table
+from deskmate.core.schemas import Schema
+from deskmate.exams.models import Exam
+from deskmate.exams.schemas import CatalogueExamInput
+
+_ID_NAMESPACE = UUID("6f1d3c52-8a47-4e0b-9d35-2b7c41e9a8f3")
+
+_TABLES: dict[str, tuple[type[Table], type[Schema]]] = {
+    "exams": (Exam, CatalogueExamInput),
+}
+
+
+def get_content_id(table_name: str, key: str) -> UUID:
+    return uuid5(_ID_NAMESPACE, f"{table_name}/{key}")
 
 
 async def import_content(context: Context, *, directory: Path) -> None:
-    """Import the starter content in `directory`. Running it again changes nothing."""
+    """Insert the rows whose keys are new. Existing rows keep whatever an admin made of them."""
+    for table_name, (model, schema) in _TABLES.items():
+        rows = [
+            model(
+                id=get_content_id(table_name, entry["key"]),
+                **schema.model_validate(entry).model_dump(by_alias=False),
+            ).model_dump()
+            for entry in json.loads((directory / f"{table_name}.json").read_bytes())
+        ]
+        await context.execute(insert(model).on_conflict_do_nothing(), rows)
