@@ -18,7 +18,7 @@ from deskmate.uploads.feature import feature as uploads
 from deskmate.users.feature import feature as users
 from deskmate.video.feature import feature as video
 
-# Hooks run in this order.
+# Hooks run in this order, which is also the order in which they lock rows: rooms before presence.
 FEATURES = (
     system,
     auth,
@@ -30,11 +30,11 @@ FEATURES = (
     check_ins,
     content,
     partners,
+    rooms,
+    video,
     presence,
     leaderboards,
     co_study,
-    rooms,
-    video,
     posts,
     uploads,
     moderation,

@@ -1,7 +1,6 @@
 """Routes for the dev menu and end-to-end tests. The production server does not have them."""
 
 import asyncio
-from uuid import UUID
 
 from fastapi import APIRouter
 
@@ -31,7 +30,6 @@ class DevUserRequest(ProfileUpdate):
     email: Email | None = None
     password: Password = DEFAULT_PASSWORD
     role: Role = Role.LEARNER
-    pinned_exam_id: UUID | None = None
 
 
 class DevUser(SignInResponse):

@@ -9,18 +9,21 @@ import httpx
 import pytest
 import uvicorn
 from hypothesis import settings as hypothesis_settings
-from sqlalchemy import text
+from sqlalchemy import select, text
 
 from deskmate.auth.tokens import issue_token
 from deskmate.core.database import Table
 from deskmate.core.settings import Settings
 from deskmate.main import create_app
+from deskmate.realtime.models import SocketConnection
 from deskmate.server import UVICORN_OPTIONS
 from deskmate.users.models import Role
 from dev import users as dev_users
 from dev.databases import create_throwaway_database
 from tests.support.fakes import START_TIME, FakeClock, RecordingMailer
 from tests.support.sockets import SocketClient, wait_until
+
+pytest_plugins = ["tests.support.workers"]
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -176,8 +179,15 @@ async def connect_socket(server_url, resources):
 
     yield connect
 
+    # The disconnect hooks must finish before the next test deletes their rows.
+    socket_ids = [item.client.get_sid() for item in socket_clients if item.client.connected]
+
     async def are_disconnects_handled():
-        return not resources.socket_server.manager.rooms.get("/")
+        async with resources.open_context() as context:
+            result = await context.execute(
+                select(SocketConnection.id).where(SocketConnection.id.in_(socket_ids))
+            )
+        return not result.all() and not resources.socket_server.manager.rooms.get("/")
 
     for socket_client in socket_clients:
         await socket_client.close()

@@ -68,6 +68,7 @@ class ProfileUpdate(Schema):
     school: SchoolName | None = None
     interests: Omittable[Interests] = None
     target_exam_ids: Omittable[TargetExamIds] = None
+    pinned_exam_id: UUID | None = None
     daily_goal_minutes: Omittable[DailyGoalMinutes] = None
     hide_from_rankings: Omittable[bool] = None
     hide_presence: Omittable[bool] = None
