@@ -1,6 +1,7 @@
 import type { SyncedRow } from '../../mobile/src/domain/sync/syncedRow';
+import type { SyncResponse } from '../../mobile/src/services/api/generated';
 import type { RowsByTable, TableName } from '../../mobile/src/services/database/syncedTables';
-import type { SyncReply, SyncRequest } from '../../mobile/src/services/sync/syncExchange';
+import type { FullSyncRequest } from '../../mobile/src/services/sync/syncExchange';
 
 interface StoredRow {
   table: TableName;
@@ -9,7 +10,7 @@ interface StoredRow {
 }
 
 export interface StandInSyncServer {
-  handleRequest(request: SyncRequest): SyncReply;
+  handleRequest(request: FullSyncRequest): SyncResponse;
   /** Returns every stored row, ordered by id. */
   listRows(): RowsByTable;
   /** Returns a function that restores the present rows under a new epoch. */

@@ -1,11 +1,11 @@
+import type { SyncResponse } from '../../mobile/src/services/api/generated';
 import type { RowsByTable } from '../../mobile/src/services/database/syncedTables';
 import type { Database } from '../../mobile/src/services/device/database';
 import { createLocalData, type LocalData } from '../../mobile/src/services/sync/localData';
 import type { OutboxStorage } from '../../mobile/src/services/sync/outbox';
 import {
   countPendingRows,
-  type SyncReply,
-  type SyncRequest,
+  type FullSyncRequest,
 } from '../../mobile/src/services/sync/syncExchange';
 import { createStandInDatabase } from '../standIns/database';
 import type { StandInSyncServer } from '../standIns/syncServer';
@@ -19,9 +19,9 @@ export interface SyncDevice {
   outboxStorage: OutboxStorage;
   networkMode: NetworkMode;
   time: number;
-  requests: SyncRequest[];
+  requests: FullSyncRequest[];
   /** Runs after the server has handled a request, and before the device has its reply. */
-  beforeReply: (request: SyncRequest) => Promise<void>;
+  beforeReply: (request: FullSyncRequest) => Promise<void>;
   sync(): Promise<void>;
   restart(userId?: string): void;
   listRows(): Promise<RowsByTable>;
@@ -42,7 +42,7 @@ export function createSyncDevice(server: StandInSyncServer): SyncDevice {
   const database = createStandInDatabase();
   const outboxStorage = createMemoryStorage();
 
-  async function sendRequest(request: SyncRequest): Promise<SyncReply> {
+  async function sendRequest(request: FullSyncRequest): Promise<SyncResponse> {
     if (device.networkMode === 'offline') {
       throw new Error('The device is offline');
     }

@@ -79,7 +79,11 @@ export function createAccountStorage(options: AccountStorageOptions): AccountSto
       return mutex.runExclusive(closeConnection);
     },
     erase() {
-      const erasure = runExclusive(async ({ outbox }) => {
+      isClosed = true;
+      return mutex.runExclusive(async () => {
+        // Opening first makes the deletion succeed when the database does not exist yet.
+        openHandles ??= await openStorage();
+        const { outbox } = openHandles;
         for (const table of TABLE_NAMES) {
           const ids = outbox.listRows(table).map((row) => row.id);
           await outbox.removeRows(table, ids);
@@ -87,8 +91,6 @@ export function createAccountStorage(options: AccountStorageOptions): AccountSto
         await closeConnection();
         await database.delete(databaseName);
       });
-      isClosed = true;
-      return erasure;
     },
   };
 }

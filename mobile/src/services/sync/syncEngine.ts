@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { SyncResponse } from '../api/generated';
 import { TABLE_NAMES, type TableName } from '../database/syncedTables';
 import type { AccountStorage } from './accountStorage';
 import {
@@ -7,14 +8,15 @@ import {
   buildSyncRequest,
   listAllRows,
   listAnsweredIds,
-  type SyncReply,
-  type SyncRequest,
+  type FullSyncRequest,
 } from './syncExchange';
 
 export type SyncFailure = 'server' | 'storage';
 
 export interface SyncStatus {
   isSyncing: boolean;
+  /** True between the pages of a long download, while the local history is incomplete. */
+  hasMorePages: boolean;
   /** What stopped the latest run, or null if it succeeded. */
   failure: SyncFailure | null;
 }
@@ -26,6 +28,8 @@ export interface SyncEngine {
    * exchange. Never rejects: a failure is reported in `status` and retried with backoff.
    */
   sync(): Promise<void>;
+  /** Syncs, unless this device has, or its current run is about to get, the server's `cursor`. */
+  syncToCursor(cursor: number): Promise<void>;
   /** Enables `sync` and runs it. */
   start(): Promise<void>;
   /** Disables `sync` and cancels the retry. */
@@ -34,7 +38,7 @@ export interface SyncEngine {
 
 export interface SyncEngineOptions {
   storage: AccountStorage;
-  sendRequest: (request: SyncRequest) => Promise<SyncReply>;
+  sendRequest: (request: FullSyncRequest, options: { isRetry: boolean }) => Promise<SyncResponse>;
   /** Called when the rows of `tables`, or their upload state, have changed. */
   onChange: (tables: readonly TableName[]) => void;
 }
@@ -49,16 +53,21 @@ export function createSyncEngine({
   sendRequest,
   onChange,
 }: SyncEngineOptions): SyncEngine {
-  const status = createStore<SyncStatus>(() => ({ isSyncing: false, failure: null }));
+  const status = createStore<SyncStatus>(() => ({
+    isSyncing: false,
+    hasMorePages: false,
+    failure: null,
+  }));
   let isStarted = false;
   let isExchangeNeeded = false;
   let currentRun: Promise<void> = Promise.resolve();
+  let storedCursor: number | null = null;
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  async function fetchReply(request: SyncRequest): Promise<SyncReply> {
+  async function fetchReply(request: FullSyncRequest): Promise<SyncResponse> {
     try {
-      return await sendRequest(request);
+      return await sendRequest(request, { isRetry: retryDelayMs > FIRST_RETRY_DELAY_MS });
     } catch (error) {
       throw new ServerFailure('POST /sync failed', { cause: error });
     }
@@ -79,6 +88,8 @@ export function createSyncEngine({
       onChange(TABLE_NAMES);
       return true;
     }
+    storedCursor = reply.cursor;
+    status.setState({ hasMorePages: reply.hasMore });
     onChange(TABLE_NAMES.filter((table) => request[table].length + reply[table].length > 0));
     const unansweredCount = listAllRows(request).length - listAnsweredIds(request, reply).length;
     if (unansweredCount > 0) {
@@ -124,8 +135,15 @@ export function createSyncEngine({
   return {
     status,
     sync,
+    async syncToCursor(cursor) {
+      await currentRun;
+      if (cursor !== storedCursor) {
+        await sync();
+      }
+    },
     start() {
       isStarted = true;
+      status.setState({ failure: null });
       return sync();
     },
     stop() {

@@ -1,4 +1,5 @@
 import type { SyncedRow } from '../../domain/sync/syncedRow';
+import type { SyncRequest, SyncResponse } from '../api/generated';
 import {
   mergeRows,
   TABLE_NAMES,
@@ -18,16 +19,8 @@ import {
 } from '../database/syncRepository';
 import type { StorageHandles } from './accountStorage';
 
-export interface SyncRequest extends RowsByTable {
-  cursor: number;
-}
-
-export interface SyncReply extends RowsByTable {
-  cursor: number;
-  epoch: string;
-  hasMore: boolean;
-  rejected: { id: string | null; code: string; message: string }[];
-}
+/** The generated request type, with every optional field of the rows present. */
+export type FullSyncRequest = Pick<SyncRequest, 'cursor'> & RowsByTable;
 
 const MAX_UPLOAD_ROW_COUNT = 1000;
 /** The server accepts 1 MB, and UTF-8 needs at most 3 bytes for a UTF-16 code unit. */
@@ -40,7 +33,7 @@ const MAX_UPLOAD_JSON_LENGTH = 330_000;
 export async function buildSyncRequest({
   connection,
   outbox,
-}: StorageHandles): Promise<{ request: SyncRequest; isTruncated: boolean }> {
+}: StorageHandles): Promise<{ request: FullSyncRequest; isTruncated: boolean }> {
   let rowCount = 0;
   let jsonLength = 0;
   let isTruncated = false;
@@ -73,7 +66,7 @@ export function listAllRows({ todos, sessions }: RowsByTable): SyncedRow[] {
   return [...todos, ...sessions];
 }
 
-function listRejections(request: SyncRequest, reply: SyncReply): Rejection[] {
+function listRejections(request: FullSyncRequest, reply: SyncResponse): Rejection[] {
   const refusalsById = new Map(reply.rejected.map((refusal) => [refusal.id, refusal]));
   return listAllRows(request).flatMap(({ id, updatedAt }) => {
     const refusal = refusalsById.get(id);
@@ -82,7 +75,7 @@ function listRejections(request: SyncRequest, reply: SyncReply): Rejection[] {
 }
 
 /** Returns the ids of the uploaded rows that `reply` accepts, supersedes or rejects. */
-export function listAnsweredIds(request: SyncRequest, reply: SyncReply): string[] {
+export function listAnsweredIds(request: FullSyncRequest, reply: SyncResponse): string[] {
   const replyIds = new Set([...listAllRows(reply), ...reply.rejected].map((row) => row.id));
   return listAllRows(request)
     .map((row) => row.id)
@@ -95,8 +88,8 @@ export function listAnsweredIds(request: SyncRequest, reply: SyncReply): string[
  */
 export async function applySyncReply(
   { connection, outbox }: StorageHandles,
-  request: SyncRequest,
-  reply: SyncReply,
+  request: FullSyncRequest,
+  reply: SyncResponse,
 ): Promise<'applied' | 'restarted'> {
   const { epoch } = await readSyncPosition(connection);
   if (epoch !== null && epoch !== reply.epoch) {
