@@ -1,0 +1,137 @@
+"""Keeps each user's weekly total equal to the sum of their ranked sessions."""
+
+from bisect import bisect_left
+from collections import Counter
+from collections.abc import Iterable
+from datetime import date, datetime, timedelta
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Uuid, any_, bindparam, delete, or_, select, update
+from sqlalchemy.dialects.postgresql import ARRAY, insert
+from sqlmodel import col
+
+from deskmate.core.context import Context
+from deskmate.leaderboards.models import RankingCandidate, WeeklyFocusTotal
+from deskmate.leaderboards.weeks import get_current_week_start, get_week_start, get_week_start_time
+from deskmate.sync.models import FocusSession
+from deskmate.sync.queries import CREDITED_SECONDS
+from deskmate.sync.signals import SessionsStored
+from deskmate.users.models import User
+from deskmate.users.signals import ProfileUpdated, UserSuspended
+
+MAX_CLOCK_SKEW = timedelta(minutes=5)
+
+
+class CreditedSession(NamedTuple):
+    started_at: datetime
+    ended_at: datetime
+    credited_seconds: int
+
+
+def remove_overlapping_sessions(sessions: Iterable[CreditedSession]) -> list[CreditedSession]:
+    """Keep each session, in the given order, unless it overlaps one that is already kept."""
+    kept: list[CreditedSession] = []
+    for session in sessions:
+        # Kept sessions are sorted and disjoint, so only the last to start earlier can overlap.
+        index = bisect_left(kept, session.ended_at, key=lambda other: other.started_at)
+        if index == 0 or kept[index - 1].ended_at <= session.started_at:
+            kept.insert(index, session)
+    return kept
+
+
+def _select_is_hidden(user_id: UUID) -> ColumnElement[bool]:
+    is_hidden = or_(col(User.hide_from_rankings), col(User.suspended_at).is_not(None))
+    return select(is_hidden).where(col(User.id) == user_id).scalar_subquery()
+
+
+async def update_totals(context: Context, signal: SessionsStored) -> None:
+    # Only the current week is ever shown, so an upload of older sessions costs nothing.
+    if signal.latest_ended_at <= get_week_start_time(context):
+        return
+    await _add_candidates(context, signal)
+    sessions = await _list_candidates(context, user_id=signal.user_id)
+    seconds_by_week: Counter[date] = Counter()
+    for session in remove_overlapping_sessions(sessions):
+        week_start = get_week_start(session.started_at, context.settings.leaderboard_time_zone)
+        seconds_by_week[week_start] += session.credited_seconds
+    await _replace_totals(context, user_id=signal.user_id, seconds_by_week=seconds_by_week)
+
+
+async def _add_candidates(context: Context, signal: SessionsStored) -> None:
+    session_ids = bindparam("session_ids", signal.session_ids, ARRAY(Uuid))
+    sessions = select(
+        col(FocusSession.user_id),
+        col(FocusSession.id),
+        col(FocusSession.revision),
+        bindparam("now", context.now),
+    ).where(
+        col(FocusSession.user_id) == signal.user_id,
+        col(FocusSession.id) == any_(session_ids),
+        col(FocusSession.ended_at) > get_week_start_time(context),
+        col(FocusSession.ended_at) <= context.now + MAX_CLOCK_SKEW,
+    )
+    await context.execute(
+        insert(RankingCandidate)
+        .from_select(["user_id", "session_id", "first_revision", "created_at"], sessions)
+        .on_conflict_do_nothing()
+    )
+
+
+async def _list_candidates(context: Context, *, user_id: UUID) -> list[CreditedSession]:
+    result = await context.execute(
+        select(col(FocusSession.started_at), col(FocusSession.ended_at), CREDITED_SECONDS)
+        .join_from(FocusSession, RankingCandidate)
+        .where(
+            col(FocusSession.user_id) == user_id,
+            col(FocusSession.deleted_at).is_(None),
+            col(FocusSession.ended_at) <= context.now + MAX_CLOCK_SKEW,
+            CREDITED_SECONDS > 0,
+        )
+        .order_by(col(RankingCandidate.first_revision), col(FocusSession.started_at))
+    )
+    return [CreditedSession(*row) for row in result]
+
+
+async def _replace_totals(
+    context: Context, *, user_id: UUID, seconds_by_week: Counter[date]
+) -> None:
+    await context.execute(delete(WeeklyFocusTotal).where(col(WeeklyFocusTotal.user_id) == user_id))
+    # Rounds half up, as the app's statistics do.
+    totals = [
+        {"user_id": user_id, "week_start": week_start, "focus_minutes": (seconds + 30) // 60}
+        for week_start, seconds in seconds_by_week.items()
+    ]
+    if totals:
+        await context.execute(
+            insert(WeeklyFocusTotal).values(is_hidden=_select_is_hidden(user_id)), totals
+        )
+
+
+async def _copy_visibility(context: Context, *, user_id: UUID) -> None:
+    await context.execute(
+        update(WeeklyFocusTotal)
+        .where(col(WeeklyFocusTotal.user_id) == user_id)
+        .values(is_hidden=_select_is_hidden(user_id))
+    )
+
+
+async def apply_profile_update(context: Context, signal: ProfileUpdated) -> None:
+    await _copy_visibility(context, user_id=signal.current.id)
+
+
+async def apply_suspension_change(context: Context, signal: UserSuspended) -> None:
+    await _copy_visibility(context, user_id=signal.user_id)
+
+
+async def delete_past_weeks(context: Context) -> None:
+    await context.execute(
+        delete(WeeklyFocusTotal).where(
+            col(WeeklyFocusTotal.week_start) < get_current_week_start(context)
+        )
+    )
+    await context.execute(
+        delete(RankingCandidate).where(
+            col(RankingCandidate.created_at) < get_week_start_time(context) - MAX_CLOCK_SKEW
+        )
+    )
