@@ -48,3 +48,23 @@ export const treeColors = {
   abandonedTrunkShade: '#7D6858',
   abandonedLeaf: '#D19A52',
 };
+
+export const islandColors = {
+  grass: '#A8E2A0',
+  grassAlternate: '#9BDB95',
+  grassEdge: '#6FBF7C',
+  soil: '#A9764F',
+  soilDark: '#835739',
+  tuft: '#5DB56F',
+  petal: '#FFFFFF',
+  pollen: '#FFC94D',
+};
+
+/** The share card is the same in both themes. */
+export const cardColors = {
+  text: '#FFFFFF',
+  grid: 'rgba(255, 255, 255, 0.28)',
+  bar: 'rgba(255, 255, 255, 0.88)',
+  area: 'rgba(255, 255, 255, 0.2)',
+  scrim: '#0E0E18',
+};
