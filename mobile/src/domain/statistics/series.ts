@@ -62,3 +62,8 @@ export function createAxis(buckets: readonly Bucket[]): Axis {
   }
   return { unit: 'hours', unitSeconds: 3600, max: 2 * Math.ceil(maxSeconds / 7200) };
 }
+
+export function getBucketSize(buckets: readonly Bucket[]): 'hour' | 'day' | 'week' {
+  if (buckets.some((bucket) => 'hour' in bucket)) return 'hour';
+  return buckets.some((bucket) => 'start' in bucket && bucket.start < bucket.end) ? 'week' : 'day';
+}
