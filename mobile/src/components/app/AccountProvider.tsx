@@ -5,6 +5,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { createPersistOptions, createQueryClient } from '../../services/api/queryClient';
 import { useAuthStore } from '../../store/authStore';
 import { LocalDataProvider } from '../sync/LocalDataProvider';
+import { SyncHost } from '../sync/SyncHost';
 
 /** Gives each account its own query cache and local data, so that none sees another's. */
 export function AccountProvider({ children }: { children: ReactNode }): ReactElement {
@@ -32,7 +33,10 @@ function SignedInProvider({ userId, children }: SignedInProviderProps): ReactEle
   const [persistOptions] = useState(() => createPersistOptions(userId));
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
-      <LocalDataProvider userId={userId}>{children}</LocalDataProvider>
+      <LocalDataProvider userId={userId}>
+        <SyncHost />
+        {children}
+      </LocalDataProvider>
     </PersistQueryClientProvider>
   );
 }
