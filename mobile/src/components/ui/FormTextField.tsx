@@ -3,7 +3,7 @@ import { useController, type FieldValues, type UseControllerProps } from 'react-
 
 import { TextField, type TextFieldProps } from './TextField';
 
-type FormTextFieldProps<Values extends FieldValues, Output> = Omit<TextFieldProps, 'value'> &
+export type FormTextFieldProps<Values extends FieldValues, Output> = Omit<TextFieldProps, 'value'> &
   Pick<UseControllerProps<Values, UseControllerProps<Values>['name'], Output>, 'control' | 'name'>;
 
 /** A `TextField` bound to a react-hook-form field, with that field's error under it. */

@@ -28,6 +28,7 @@ export * from './SegmentedControl';
 export * from './Sheet';
 export * from './Skeleton';
 export * from './Stepper';
+export * from './SubmitButton';
 export * from './SwitchRow';
 export * from './Tag';
 export * from './Text';

@@ -36,3 +36,10 @@ export function getErrorMessage(error: unknown): string {
   const keys = Object.keys(en).map((feature) => `${feature}.errors.${apiError.code}`);
   return i18next.t(keys, { defaultValue: apiError.message });
 }
+
+/** Tells whether the same request may succeed when it is repeated. */
+export function isTransientError(error: unknown): boolean {
+  return ['network', 'timeout', 'service_unavailable', 'mail_unavailable'].includes(
+    getErrorCode(error),
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormTextField, type FormTextFieldProps } from '../ui';
+
+export function EmailField<Values extends FieldValues, Output>(
+  props: Omit<FormTextFieldProps<Values, Output>, 'label'>,
+): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <FormTextField
+      label={t('auth.email')}
+      icon="mail-outline"
+      inputMode="email"
+      autoComplete="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...props}
+    />
+  );
+}
