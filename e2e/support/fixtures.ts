@@ -26,9 +26,14 @@ interface OpenAppOptions {
 /** Opens the app on a new device: a browser context with its own storage. */
 export type OpenApp = (options?: OpenAppOptions) => Promise<Page>;
 
-/** Chromium logs every refused or failed request itself. */
-const BROWSER_MESSAGE_PATTERN =
-  /^(Failed to load resource|WebSocket connection to)|GL Driver|WebGL/;
+/** Messages that come from the browser preview itself, not from the app. */
+const PREVIEW_MESSAGE_PATTERNS = [
+  // Chromium logs every refused or failed request, and its use of software rendering.
+  /^(Failed to load resource|WebSocket connection to)/,
+  /GL Driver|WebGL/,
+  // Paper animates with React Native's native driver, which a browser lacks.
+  /`useNativeDriver` is not supported/,
+];
 
 function buildLocalStorage({ user, time, controls }: OpenAppOptions): Record<string, string> {
   const offsetMs = time ? Date.parse(time) - Date.now() : 0;
@@ -68,7 +73,10 @@ export const test = base.extend<{ openApp: OpenApp }>({
       page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
       page.on('console', (message) => {
         const isProblem = ['error', 'warning'].includes(message.type());
-        if (isProblem && !BROWSER_MESSAGE_PATTERN.test(message.text())) {
+        if (
+          isProblem &&
+          !PREVIEW_MESSAGE_PATTERNS.some((pattern) => pattern.test(message.text()))
+        ) {
           problems.push(message.text());
         }
       });
