@@ -27,7 +27,7 @@ from deskmate.core.context import Context, Resources
 from deskmate.core.rate_limits import RateLimit
 from deskmate.users.models import User
 from deskmate.users.service import UserNotFoundError, get_profile
-from deskmate.users.signals import UserDeleting, UserSuspended
+from deskmate.users.signals import UserDeleting, UserReinstated, UserSuspended
 
 PASSWORD_RESET_WINDOW = timedelta(minutes=15)
 
@@ -98,6 +98,8 @@ async def set_suspension(context: Context, *, user_id: UUID, is_suspended: bool)
     if is_suspended:
         await revoke_user_tokens(context, user_id=user_id)
         await context.publish(UserSuspended(user_id))
+    else:
+        await context.publish(UserReinstated(user_id))
 
 
 async def delete_user(context: Context, *, user: AuthenticatedUser) -> None:

@@ -16,6 +16,11 @@ class UserSuspended:
 
 
 @dataclass(frozen=True)
+class UserReinstated:
+    user_id: UUID
+
+
+@dataclass(frozen=True)
 class UserDeleting:
     """Published just before the user's row, and every row that references it, is deleted."""
 
