@@ -53,14 +53,27 @@ export function renderCafe(random: Random): Track {
   for (let index = 0; index < SPEAKER_COUNT; index += 1) addSpeaker(voices, random);
   const track = filterTrack(voices, () => createFilter('lowPass', 2000));
   for (const time of getEventTimes(random, 22)) {
-    const cup = renderStrike(random(2100, 3600), random(0.03, 0.08), [[1, 1], [1.59, 0.5], [2.41, 0.3]]);
+    const cup = renderStrike(random(2100, 3600), random(0.03, 0.08), [
+      [1, 1],
+      [1.59, 0.5],
+      [2.41, 0.3],
+    ]);
     const pan = random(0, 1);
     const strikeCount = Math.floor(random(1, 4));
     for (let index = 0; index < strikeCount; index += 1) {
-      addClip(track, cup, { time: time + index * random(0.13, 0.17), gain: random(0.06, 0.26), pan });
+      addClip(track, cup, {
+        time: time + index * random(0.13, 0.17),
+        gain: random(0.06, 0.26),
+        pan,
+      });
     }
   }
-  addNoise(track, random, () => createFilter('bandPass', 220, 0.6), () => 0.2);
+  addNoise(
+    track,
+    random,
+    () => createFilter('bandPass', 220, 0.6),
+    () => 0.2,
+  );
   return filterTrack(track, () => createReverb(random, 0.9, 0.25));
 }
 
@@ -94,7 +107,10 @@ export function renderLibrary(random: Random): Track {
   for (const time of getEventTimes(random, 7)) addPageTurn(events, random, time);
   for (const time of getEventTimes(random, 4)) addHandwriting(events, random, time);
   for (let second = 0; second < LOOP_SECONDS; second += 1) {
-    const tick = renderStrike(second % 2 === 0 ? 1250 : 1050, 0.006, [[1, 1], [2.3, 0.5]]);
+    const tick = renderStrike(second % 2 === 0 ? 1250 : 1050, 0.006, [
+      [1, 1],
+      [2.3, 0.5],
+    ]);
     addClip(events, tick, { time: second + 0.5, gain: 0.04, pan: 0.3 });
   }
   const track = filterTrack(events, () => createReverb(random, 1.6, 0.1));
@@ -111,7 +127,11 @@ export function renderLibrary(random: Random): Track {
 export function renderChime(): Track {
   const track = createTrack(3);
   [784, 1046.5, 1318.5].forEach((frequency, index) => {
-    const note = renderStrike(frequency, 0.37, [[1, 1], [2, 0.25], [4.07, 0.08]]);
+    const note = renderStrike(frequency, 0.37, [
+      [1, 1],
+      [2, 0.25],
+      [4.07, 0.08],
+    ]);
     addClip(track, note, { time: index * 0.17, gain: 0.3, pan: 0.4 + 0.1 * index });
   });
   return track;

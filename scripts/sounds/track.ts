@@ -60,7 +60,10 @@ export function addNoise(
 
 /** Returns one random start time in each of `count` equal parts of the loop. */
 export function getEventTimes(random: Random, count: number): number[] {
-  return Array.from({ length: count }, (_, index) => ((index + random(0, 1)) * LOOP_SECONDS) / count);
+  return Array.from(
+    { length: count },
+    (_, index) => ((index + random(0, 1)) * LOOP_SECONDS) / count,
+  );
 }
 
 /** A sine from -1 to 1 with `cycleCount` periods in the loop. */

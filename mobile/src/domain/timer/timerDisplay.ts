@@ -5,6 +5,7 @@ const HOUR_MS = 60 * 60_000;
 export interface TimerDisplay {
   /** Elapsed seconds for a count-up, and otherwise the seconds left in the phase. */
   displaySeconds: number;
+  isCountingDown: boolean;
   /** From 0 to 1. A count-up fills the ring once an hour. */
   phaseProgress: number;
   /** From 0 to 1 over the whole session. A count-up's tree is full after one Pomodoro's time. */
@@ -25,6 +26,7 @@ export function getTimerDisplay(timer: Timer): TimerDisplay {
     displaySeconds: isCountup
       ? Math.floor(timer.phaseMs / 1000)
       : Math.ceil(getPhaseRemainingMs(timer) / 1000),
+    isCountingDown: !isCountup,
     phaseProgress: isCountup
       ? (timer.phaseMs % HOUR_MS) / HOUR_MS
       : timer.phaseMs / getPhaseDurationMs(timer),

@@ -25,7 +25,10 @@ export interface TimerSnapshot {
   wallTime: number;
 }
 
-function applyBackground({ timer, lifecycleState, wallTime }: TimerSnapshot, now: ClockReading): Timer {
+function applyBackground(
+  { timer, lifecycleState, wallTime }: TimerSnapshot,
+  now: ClockReading,
+): Timer {
   const intervalMs = now.wallTime - wallTime;
   return lifecycleState === 'screenLocked'
     ? advanceTimer(timer, Math.max(0, intervalMs))

@@ -1,8 +1,9 @@
 import { AppState, Platform } from 'react-native';
 
 import { loadScreenLockModule } from '../../../modules/screen-lock';
+import type { LifecycleState } from '../../domain/timer/trackedTimer';
 
-export type LifecycleState = 'foreground' | 'appSwitched' | 'screenLocked';
+export type { LifecycleState };
 
 export interface AppLifecycle {
   getState(): LifecycleState;

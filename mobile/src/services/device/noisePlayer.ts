@@ -12,8 +12,11 @@ import type { Noise } from '../../domain/focus/presets';
 export type NoiseLoop = Exclude<Noise, 'none'>;
 
 export interface NoisePlayer {
-  /** Starts or resumes a loop, and cancels a pending `stopAfter`. */
-  play(noise: NoiseLoop): Promise<void>;
+  /**
+   * Starts or resumes a loop, and cancels a pending `stopAfter`. With `isMixed` it shares the audio
+   * session, as in a study room, and so has no lock screen controls.
+   */
+  play(noise: NoiseLoop, options?: { isMixed: boolean }): Promise<void>;
   /** `volume` is from 0 to 1, and applies to the current and later loops. */
   setVolume(volume: number): void;
   stop(): void;
@@ -31,7 +34,7 @@ const LOOP_SOURCES: Record<NoiseLoop, number> = {
 };
 
 export function createNoisePlayer(): NoisePlayer {
-  let current: { noise: NoiseLoop; player: AudioPlayer } | null = null;
+  let current: { noise: NoiseLoop; isMixed: boolean; player: AudioPlayer } | null = null;
   let chimePlayer: AudioPlayer | null = null;
   let volume = 1;
   let stopTime = Infinity;
@@ -45,8 +48,11 @@ export function createNoisePlayer(): NoisePlayer {
     current = null;
   }
 
-  function createLoopPlayer(noise: NoiseLoop): AudioPlayer {
-    const player = createAudioPlayer(LOOP_SOURCES[noise], { updateInterval: 1000 });
+  function createLoopPlayer(noise: NoiseLoop, isMixed: boolean): AudioPlayer {
+    const player = createAudioPlayer(LOOP_SOURCES[noise], {
+      updateInterval: 1000,
+      keepAudioSessionActive: isMixed,
+    });
     player.loop = true;
     player.volume = volume;
     // Android suspends JavaScript timers in the background, but still delivers status events.
@@ -57,21 +63,24 @@ export function createNoisePlayer(): NoisePlayer {
   }
 
   return {
-    async play(noise) {
+    async play(noise, { isMixed } = { isMixed: false }) {
       stopTime = Infinity;
-      if (current?.noise !== noise) {
+      if (current?.noise !== noise || current.isMixed !== isMixed) {
         stop();
-        current = { noise, player: createLoopPlayer(noise) };
+        current = { noise, isMixed, player: createLoopPlayer(noise, isMixed) };
       }
       const { player } = current;
       // Lock screen controls require `doNotMix`, and Android ends background audio without them.
       await setAudioModeAsync({
         playsInSilentMode: true,
         shouldPlayInBackground: true,
-        interruptionMode: 'doNotMix',
+        interruptionMode: isMixed ? 'mixWithOthers' : 'doNotMix',
       });
       if (current?.player !== player) return;
-      player.setActiveForLockScreen(true, { title: t(`timer.noises.${noise}`), artist: 'Deskmate' });
+      player.setActiveForLockScreen(!isMixed, {
+        title: t(`timer.noises.${noise}`),
+        artist: 'Deskmate',
+      });
       player.play();
     },
     setVolume(nextVolume) {
@@ -87,7 +96,7 @@ export function createNoisePlayer(): NoisePlayer {
       if (!current) {
         await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
       }
-      chimePlayer ??= createAudioPlayer(chimeSource);
+      chimePlayer ??= createAudioPlayer(chimeSource, { keepAudioSessionActive: true });
       await chimePlayer.seekTo(0);
       chimePlayer.play();
     },

@@ -32,7 +32,9 @@ export interface Notifier {
   subscribeToTaps(listener: (url: string) => void): () => void;
 }
 
-function toPermission(response: Notifications.NotificationPermissionsStatus): NotificationPermission {
+function toPermission(
+  response: Notifications.NotificationPermissionsStatus,
+): NotificationPermission {
   if (response.granted) return 'granted';
   return response.canAskAgain ? 'undetermined' : 'denied';
 }
@@ -53,14 +55,25 @@ async function createChannels(): Promise<void> {
   });
 }
 
-async function schedule({ id, channel, title, body, fireAt, url }: LocalNotification): Promise<void> {
+async function schedule({
+  id,
+  channel,
+  title,
+  body,
+  fireAt,
+  url,
+}: LocalNotification): Promise<void> {
   await Notifications.scheduleNotificationAsync({
     identifier: id,
     content: { title, body, sound: true, data: { channel, url } },
     trigger:
       fireAt === null
         ? { channelId: channel }
-        : { type: Notifications.SchedulableTriggerInputTypes.DATE, date: fireAt, channelId: channel },
+        : {
+            type: Notifications.SchedulableTriggerInputTypes.DATE,
+            date: fireAt,
+            channelId: channel,
+          },
   });
 }
 

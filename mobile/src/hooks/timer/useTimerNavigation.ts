@@ -1,0 +1,52 @@
+import {
+  CommonActions,
+  NavigationContainerRefContext,
+  StackActions,
+} from '@react-navigation/native';
+import { useContext, useEffect } from 'react';
+
+import { useTimerStore } from '../../store/timerStore';
+import { useActiveTimer } from './useActiveTimer';
+
+const OPEN_RUNNING_TIMER = CommonActions.navigate('RunningTimer', undefined, { pop: true });
+
+/** Opens the running timer and the Summary, and keeps a strict session on its screen. */
+export function useTimerNavigation(): void {
+  const navigation = useContext(NavigationContainerRefContext);
+  const activeTimer = useActiveTimer();
+  const endedTimerId = useTimerStore((state) => state.endedTimer?.id);
+  const isInRoom = useTimerStore((state) => state.isInRoom);
+  const timerId = activeTimer?.id;
+  const interruption = activeTimer?.interruption;
+  const isFullScreen = activeTimer?.preset.studyMode === 'strict' && !isInRoom;
+
+  useEffect(() => {
+    if (timerId && !useTimerStore.getState().isInRoom) navigation?.dispatch(OPEN_RUNNING_TIMER);
+  }, [navigation, timerId]);
+
+  useEffect(() => {
+    if (interruption && !useTimerStore.getState().isInRoom)
+      navigation?.dispatch(OPEN_RUNNING_TIMER);
+  }, [interruption, navigation]);
+
+  useEffect(() => {
+    if (!isFullScreen) return;
+    function returnToTimer(): void {
+      const isTimerShown = navigation?.getCurrentRoute()?.name === 'RunningTimer';
+      if (!isTimerShown && useTimerStore.getState().tracked)
+        navigation?.dispatch(OPEN_RUNNING_TIMER);
+    }
+    returnToTimer();
+    return navigation?.addListener('state', returnToTimer);
+  }, [isFullScreen, navigation]);
+
+  useEffect(() => {
+    if (!endedTimerId || !navigation) return;
+    const isTimerShown = navigation.getCurrentRoute()?.name === 'RunningTimer';
+    navigation.dispatch(
+      isTimerShown
+        ? StackActions.replace('SessionSummary')
+        : CommonActions.navigate('SessionSummary'),
+    );
+  }, [endedTimerId, navigation]);
+}
