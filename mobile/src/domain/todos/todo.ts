@@ -43,3 +43,9 @@ export function getTodoPreset(todo: Todo): TimerPreset {
     pomodoroTarget: todo.pomodoroTarget ?? DEFAULT_PRESET.pomodoroTarget,
   };
 }
+
+/** A to-do with the sums of its sessions. For a repeating to-do, only today's sessions count. */
+export interface TodoWithProgress extends Todo {
+  pomodorosCompleted: number;
+  creditedSeconds: number;
+}

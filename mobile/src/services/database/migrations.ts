@@ -43,7 +43,8 @@ export const MIGRATIONS: readonly string[] = [
     deletedAt TEXT
   );
   CREATE INDEX sessionsByDate ON sessions (localDate, startedAt);
-  CREATE INDEX sessionsByTodo ON sessions (todoId, localDate);
+  CREATE INDEX sessionsByTodo
+    ON sessions (todoId, deletedAt, localDate, state, focusSeconds, pomodorosCompleted);
 
   CREATE TABLE syncPosition (cursor INTEGER NOT NULL, epoch TEXT);
   INSERT INTO syncPosition VALUES (0, NULL);
