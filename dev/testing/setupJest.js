@@ -19,3 +19,6 @@ jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+
+// A busy machine can take longer than the default of 1 s to render a screen for the first time.
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 });

@@ -21,7 +21,8 @@ function toApiError(error: unknown): ApiError | null {
     return new ApiError(error.code === 'ETIMEDOUT' ? 'timeout' : 'network', error.message);
   }
   const { code, message } = error.response.data;
-  return code && message ? new ApiError(code, message) : null;
+  // Every refusal by the API has both fields, so any other reply is from a proxy in front of it.
+  return new ApiError(code ?? 'service_unavailable', message ?? error.message);
 }
 
 /** Returns the `code` of a failed request or socket event, and `unknown` for any other error. */
@@ -34,7 +35,7 @@ export function getErrorMessage(error: unknown): string {
   const apiError = toApiError(error);
   if (!apiError) return i18next.t('common.errors.unknown');
   const keys = Object.keys(en).map((feature) => `${feature}.errors.${apiError.code}`);
-  return i18next.t(keys, { defaultValue: apiError.message });
+  return i18next.t(keys, { defaultValue: '' }) || apiError.message;
 }
 
 /** Tells whether the same request may succeed when it is repeated. */
