@@ -1,5 +1,8 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { useContext, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -18,8 +21,12 @@ const tabIcons = {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   return (
-    <View style={styles.container}>
+    <View
+      style={styles.container}
+      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
+    >
       <ActiveTimerBar />
       <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
         {state.routes.map((route, index) => {

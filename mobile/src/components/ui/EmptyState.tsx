@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getErrorMessage } from '../../services/api/errors';
+import { getErrorCode, getErrorMessage } from '../../services/api/errors';
 import { createStyles } from '../../styles/createStyles';
 import { radius, spacing } from '../../styles/tokens';
 import { Button, type ButtonProps } from './Button';
@@ -60,7 +60,9 @@ export function ErrorState({ error, title, isRetrying, onRetry }: ErrorStateProp
     <EmptyState
       icon="cloud-offline-outline"
       title={title ?? t('common.loadError.title')}
-      message={getErrorMessage(error)}
+      message={
+        getErrorCode(error) === 'network' ? t('common.loadError.offline') : getErrorMessage(error)
+      }
       action={{
         label: t('common.actions.retry'),
         icon: 'refresh',

@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { StatusBar } from 'expo-status-bar';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { ThemeProvider, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -38,21 +38,40 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isDark = useTheme().dark;
   const isFocused = useIsFocused();
-  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const safeArea = { paddingTop: insets.top, paddingBottom: hasTabBar ? 0 : insets.bottom };
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
+  const footerHeight = footer ? measuredFooterHeight : 0;
+  const safeArea = {
+    paddingTop: insets.top,
+    paddingBottom: tabBarHeight === undefined ? insets.bottom : 0,
+  };
   return (
     <View style={[styles.screen, safeArea]}>
       {isFocused && <StatusBar style={isDark ? 'light' : 'dark'} />}
       {background && <View style={styles.background}>{background}</View>}
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        {header && <View style={styles.header}>{header}</View>}
-        {isScrollable ? (
-          <ScrollContent onRefresh={onRefresh}>{children}</ScrollContent>
-        ) : (
-          <View style={styles.fill}>{children}</View>
-        )}
-        {footer && <View style={styles.footer}>{footer}</View>}
-      </KeyboardAvoidingView>
+      {header && <View style={styles.header}>{header}</View>}
+      {isScrollable ? (
+        <ScrollContent onRefresh={onRefresh} keyboardClearance={footerHeight}>
+          {children}
+        </ScrollContent>
+      ) : (
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={footerHeight}
+          style={styles.fill}
+        >
+          {children}
+        </KeyboardAvoidingView>
+      )}
+      {footer && (
+        <KeyboardStickyView
+          offset={{ opened: tabBarHeight ?? insets.bottom }}
+          style={[styles.footer, !background && styles.opaqueFooter]}
+          onLayout={(event) => setMeasuredFooterHeight(event.nativeEvent.layout.height)}
+        >
+          {footer}
+        </KeyboardStickyView>
+      )}
     </View>
   );
 }
@@ -78,4 +97,5 @@ const useStyles = createStyles((palette) => ({
     paddingTop: spacing.sm,
     paddingBottom: spacing.lg,
   },
+  opaqueFooter: { backgroundColor: palette.background },
 }));

@@ -1,25 +1,33 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { spacing } from '../../styles/tokens';
 import { useRefreshControl } from './useRefreshControl';
 
 interface ScrollContentProps {
   onRefresh?: () => Promise<unknown>;
+  /** The height of whatever sticks to the top of the keyboard. */
+  keyboardClearance?: number;
   children: ReactNode;
 }
 
-/** A scrolling column with the screen margin. */
-export function ScrollContent({ onRefresh, children }: ScrollContentProps): ReactElement {
+/** A scrolling column with the screen margin. It keeps the focused field above the keyboard. */
+export function ScrollContent({
+  onRefresh,
+  keyboardClearance = 0,
+  children,
+}: ScrollContentProps): ReactElement {
   return (
-    <ScrollView
+    <KeyboardAwareScrollView
+      bottomOffset={keyboardClearance + spacing.xxl}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       refreshControl={useRefreshControl(onRefresh)}
       contentContainerStyle={styles.content}
     >
       {children}
-    </ScrollView>
+    </KeyboardAwareScrollView>
   );
 }
 
