@@ -3,3 +3,8 @@ declare module '*.jpg' {
   const assetId: number;
   export default assetId;
 }
+
+declare module '*.m4a' {
+  const assetId: number;
+  export default assetId;
+}
