@@ -36,14 +36,14 @@ class ListeningProcess:
         self.port = port
         self.log_path = log_path
         self._command = command
-        self._environment = {**os.environ, **environment}
+        self.environment = {**os.environ, **environment}
 
     async def start(self) -> None:
         with self.log_path.open("ab") as log:
             self.process = await asyncio.create_subprocess_exec(
                 *self._command,
                 cwd=BACKEND_DIRECTORY,
-                env=self._environment,
+                env=self.environment,
                 stdout=log,
                 stderr=subprocess.STDOUT,
             )

@@ -52,7 +52,7 @@ class Resources:
         self.engine = create_database_engine(
             settings.database_url, pool_size=settings.database_pool_size
         )
-        self._autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
+        self.autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
         # Counters commit apart from the request. They have their own pool, because requests that
         # each wait for a second connection from a shared pool would deadlock.
         self.counter_engine = create_database_engine(
@@ -65,7 +65,7 @@ class Resources:
 
         `autocommit` saves the BEGIN and COMMIT round trips of work that only reads.
         """
-        engine = self._autocommit_engine if autocommit else self.engine
+        engine = self.autocommit_engine if autocommit else self.engine
         async with engine.connect() as connection:
             context = Context(self, connection)
             yield context

@@ -11,8 +11,10 @@ from sqlmodel import SQLModel, col
 
 from deskmate.core.schemas import Schema
 
+# Each is shorter than the app's 10-second request timeout, so that the app gets a reply.
 POOL_TIMEOUT_SECONDS = 8
 CONNECT_TIMEOUT_SECONDS = 5
+LOCK_TIMEOUT_SECONDS = 8
 
 
 class Table(SQLModel):
@@ -42,7 +44,7 @@ def create_database_engine(database_url: str, *, pool_size: int) -> AsyncEngine:
         # JIT compilation takes longer than any of this server's queries.
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-            "options": "-c timezone=UTC -c jit=off",
+            "options": f"-c timezone=UTC -c jit=off -c lock_timeout={LOCK_TIMEOUT_SECONDS}s",
         },
     )
 

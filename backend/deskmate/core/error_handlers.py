@@ -17,6 +17,7 @@ from deskmate.core.errors import (
     ServiceUnavailableError,
     describe_validation_errors,
 )
+from deskmate.core.logs import request_id_variable
 
 logger = logging.getLogger(__name__)
 
@@ -59,12 +60,14 @@ async def handle_exception(_request: Request, exception: Exception) -> JSONRespo
     return build_error_response(convert_exception(exception))
 
 
+async def handle_unexpected_exception(_request: Request, _exception: Exception) -> JSONResponse:
+    """Runs outside every middleware. Starlette raises the exception again, and Uvicorn logs it."""
+    error = ApiError()
+    error.headers = {"X-Request-Id": request_id_variable.get() or ""}
+    return build_error_response(error)
+
+
 def add_error_handlers(app: FastAPI) -> None:
-    for exception_type in (
-        ApiError,
-        RequestValidationError,
-        HTTPException,
-        exc.SQLAlchemyError,
-        Exception,
-    ):
+    for exception_type in (ApiError, RequestValidationError, HTTPException, exc.SQLAlchemyError):
         app.add_exception_handler(exception_type, handle_exception)
+    app.add_exception_handler(Exception, handle_unexpected_exception)

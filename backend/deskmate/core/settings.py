@@ -31,7 +31,7 @@ class EnvironmentSettings(BaseSettings):
 class DatabaseSettings(EnvironmentSettings):
     """What migrations need."""
 
-    database_url: str
+    database_url: str = Field(pattern=r"^postgres(ql)?(\+psycopg)?://", repr=False)
     database_pool_size: int = Field(default=10, ge=1)
 
 

@@ -47,6 +47,9 @@ class SmtpMailer:
         try:
             await self._client.send_message(message)
         except SMTPRecipientsRefused as error:
+            # Codes below 500 are temporary failures.
+            if error.recipients[0].code < 500:
+                raise MailUnavailableError from error
             raise RecipientRefusedError from error
         except (ConnectionErrors, SMTPException) as error:
             logger.warning("SMTP delivery failed: %s", error)

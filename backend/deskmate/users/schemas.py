@@ -1,9 +1,8 @@
 from datetime import datetime
-from typing import Annotated, TypeVar
+from typing import Annotated, Any, TypeVar
 from uuid import UUID
 
 from pydantic import AfterValidator, Field
-from pydantic.json_schema import SkipJsonSchema
 
 from deskmate.core.schemas import Schema, limit_text
 from deskmate.users.models import Grade, Identity, Interest, Role
@@ -15,14 +14,8 @@ def _remove_duplicates(items: list[ItemT]) -> list[ItemT]:
     return list(dict.fromkeys(items))
 
 
-def _refuse_null(value: ItemT | None) -> ItemT:
-    if value is None:
-        raise ValueError("Input should not be null")
-    return value
-
-
-# A PATCH field that can be left out but not set to null.
-Omittable = Annotated[ItemT | SkipJsonSchema[None], AfterValidator(_refuse_null)]
+# The default of a PATCH field that can be left out but not set to null.
+OMITTED: Any = None
 
 Nickname = Annotated[str, limit_text(min_length=2, max_length=20)]
 SchoolName = Annotated[str, limit_text(max_length=80)]
@@ -62,13 +55,13 @@ class Profile(Schema):
 class ProfileUpdate(Schema):
     """Changes only the fields that are present."""
 
-    nickname: Omittable[Nickname] = None
-    identity: Omittable[Identity] = None
+    nickname: Nickname = OMITTED
+    identity: Identity = OMITTED
     grade: Grade | None = None
     school: SchoolName | None = None
-    interests: Omittable[Interests] = None
-    target_exam_ids: Omittable[TargetExamIds] = None
+    interests: Interests = OMITTED
+    target_exam_ids: TargetExamIds = OMITTED
     pinned_exam_id: UUID | None = None
-    daily_goal_minutes: Omittable[DailyGoalMinutes] = None
-    hide_from_rankings: Omittable[bool] = None
-    hide_presence: Omittable[bool] = None
+    daily_goal_minutes: DailyGoalMinutes = OMITTED
+    hide_from_rankings: bool = OMITTED
+    hide_presence: bool = OMITTED

@@ -51,3 +51,9 @@ def build_session(*, started_at=START_TIME - timedelta(hours=2), seconds=1500, *
         "updatedAt": format_timestamp(ended_at),
         "deletedAt": None,
     } | fields
+
+
+async def sync_rows(account, cursor=0, **rows):
+    response = await account.client.post("/sync", json={"cursor": cursor, **rows})
+    assert response.status_code == 200, response.text
+    return response.json()
