@@ -3,17 +3,15 @@ from uuid import UUID
 
 from pydantic import BeforeValidator, EmailStr, Field
 
-from deskmate.core.schemas import NO_NUL_PATTERN, Schema, SixDigitCode, normalize_text
+from deskmate.core.schemas import NO_NUL_PATTERN, Schema, SixDigitCode, normalize_short_input
 from deskmate.users.schemas import Profile
 
 MAX_EMAIL_LENGTH = 254
 
 
-def _normalize_email(value: object) -> object:
-    return normalize_text(value) if isinstance(value, str) else value
-
-
-Email = Annotated[EmailStr, Field(max_length=MAX_EMAIL_LENGTH), BeforeValidator(_normalize_email)]
+Email = Annotated[
+    EmailStr, Field(max_length=MAX_EMAIL_LENGTH), BeforeValidator(normalize_short_input)
+]
 Password = Annotated[str, Field(min_length=8, max_length=128, pattern=NO_NUL_PATTERN)]
 MailLanguage = Literal["en", "zh"]
 

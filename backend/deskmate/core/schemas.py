@@ -17,6 +17,8 @@ from pydantic.alias_generators import to_camel
 
 # PostgreSQL cannot store NUL in a text column.
 NO_NUL_PATTERN = r"^[^\x00]*$"
+# NFKC can make a string 18 times as long.
+MAX_SHORT_INPUT_LENGTH = 1000
 
 
 class Schema(BaseModel):
@@ -51,8 +53,15 @@ def normalize_text(text: str) -> str:
     return " ".join(unicodedata.normalize("NFKC", text).casefold().split())
 
 
+def normalize_short_input(value: object) -> object:
+    """Normalise a string before validation. A long one is left for validation to refuse."""
+    is_short_text = isinstance(value, str) and len(value) <= MAX_SHORT_INPUT_LENGTH
+    return normalize_text(str(value)) if is_short_text else value
+
+
 def _normalize_digits(value: object) -> object:
-    return normalize_text(value).replace(" ", "") if isinstance(value, str) else value
+    text = normalize_short_input(value)
+    return text.replace(" ", "") if isinstance(text, str) else text
 
 
 SixDigitCode = Annotated[

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, Column, Text, Uuid
+from sqlalchemy import BigInteger, Column, Index, Text, Uuid, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import Field
 
@@ -75,6 +75,14 @@ class Interest(StrEnum):
 
 class User(Table, table=True):
     __tablename__ = "users"
+    __table_args__ = (
+        # Lets a ranking exclude these few users without reading all the others.
+        Index(
+            "ix_users_unranked",
+            "id",
+            postgresql_where=text("hide_from_rankings OR suspended_at IS NOT NULL"),
+        ),
+    )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     email: str = Field(unique=True)

@@ -48,6 +48,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
+    op.create_index(
+        "ix_users_unranked",
+        "users",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("hide_from_rankings OR suspended_at IS NOT NULL"),
+    )
     op.create_table(
         "auth_tokens",
         sa.Column("id", sa.Uuid(), nullable=False),
