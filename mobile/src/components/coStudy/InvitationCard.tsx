@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCoStudyRequest } from '../../hooks/coStudy/useCoStudyRequest';
+import { usePresetLabels } from '../../hooks/coStudy/usePresetLabels';
+import type { PendingInvitation } from '../../services/api/generated';
+import { useServices } from '../../services/ServicesContext';
+import { showErrorToast } from '../../store/toastStore';
+import { createStyles } from '../../styles/createStyles';
+import { spacing } from '../../styles/tokens';
+import { Avatar, Button, Card, Column, Row, Text } from '../ui';
+
+export function InvitationCard({ invitation }: { invitation: PendingInvitation }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { realtimeClient } = useServices();
+  const { coStudyId, inviter, preset } = invitation;
+  const labels = usePresetLabels(preset);
+  const join = useCoStudyRequest('costudy:join', {
+    onSuccess: () => navigation.navigate('CoStudyLobby', { coStudyId }),
+    onError: showErrorToast,
+  });
+  const decline = useMutation({
+    mutationFn: () => realtimeClient.request('costudy:decline', { coStudyId }),
+    onError: showErrorToast,
+  });
+  return (
+    <Card style={styles.card}>
+      <Row gap="md">
+        <Avatar user={inviter} />
+        <Column fill>
+          <Text variant="bodyStrong">
+            {t('coStudy.invitation.title', { name: inviter.nickname })}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {labels.timing} · {labels.studyMode}
+          </Text>
+        </Column>
+      </Row>
+      <Row gap="sm">
+        <Button
+          variant="secondary"
+          size="small"
+          label={t('coStudy.invitation.decline')}
+          isLoading={decline.isPending}
+          style={styles.action}
+          onPress={() => decline.mutate()}
+        />
+        <Button
+          size="small"
+          label={t('coStudy.join.action')}
+          isLoading={join.isPending}
+          style={styles.action}
+          onPress={() => join.mutate({ coStudyId })}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const useStyles = createStyles((palette) => ({
+  card: { gap: spacing.sm, paddingBottom: spacing.md, borderColor: palette.accent },
+  action: { flex: 1 },
+}));
