@@ -1,6 +1,7 @@
 const appJson = JSON.stringify(require('../mobile/app.json'));
 
-const { expo } = JSON.parse(appJson.replaceAll('"./assets/', '"../mobile/assets/'));
+// The relative paths in app.json start at mobile/.
+const { expo } = JSON.parse(appJson.replaceAll('"./', '"../mobile/'));
 
 module.exports = {
   ...expo,
