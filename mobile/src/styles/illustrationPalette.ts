@@ -68,3 +68,14 @@ export const cardColors = {
   area: 'rgba(255, 255, 255, 0.2)',
   scrim: '#0E0E18',
 };
+
+export const wallpaperScrimColors = {
+  dawn: '#26206B',
+  lake: '#00404E',
+  night: '#0E0E28',
+  dune: '#6B1C0C',
+  aurora: '#05121F',
+  blossom: '#2F1F6B',
+  lighthouse: '#0A1538',
+  city: '#150F33',
+};

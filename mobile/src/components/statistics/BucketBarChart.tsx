@@ -1,10 +1,10 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { BarChart, type BarChartRenderBarProps } from 'react-native-chart-kit/v2';
 import { Line, Rect } from 'react-native-svg';
 
-import { findPeakIndex } from '../../domain/statistics/rangeStatistics';
 import type { Axis, Bucket } from '../../domain/statistics/series';
+import { useBucketSelection } from '../../hooks/statistics/useBucketSelection';
 import { useCardWidth, useChartTheme } from '../../hooks/statistics/useChartTheme';
 import { useStatisticsFormatters } from '../../hooks/statistics/useStatisticsFormatters';
 import { usePalette } from '../../styles/theme';
@@ -31,12 +31,8 @@ export const BucketBarChart = memo(function BucketBarChart({
   const theme = useChartTheme();
   const width = useCardWidth();
   const formatters = useStatisticsFormatters();
-  const [tappedBucket, setTappedBucket] = useState<Bucket>();
+  const [selectedIndex, selectIndex] = useBucketSelection(buckets);
   const data = buckets.map(({ seconds }, index) => ({ index, value: seconds / axis.unitSeconds }));
-  const selectedIndex =
-    tappedBucket && buckets.includes(tappedBucket)
-      ? buckets.indexOf(tappedBucket)
-      : findPeakIndex(data.map(({ value }) => value));
   const selectedBucket = buckets[selectedIndex];
   const tickLabels = buckets.map((bucket) => formatters.formatTick(bucket, buckets.length));
 
@@ -84,7 +80,7 @@ export const BucketBarChart = memo(function BucketBarChart({
         labelStrategy={buckets.length === 7 ? 'show' : 'auto'}
         interaction={{
           deselectOnOutsidePress: false,
-          onSelect: ({ dataIndex }) => setTappedBucket(buckets[dataIndex]),
+          onSelect: ({ dataIndex }) => selectIndex(dataIndex),
         }}
         renderBar={renderBar}
         formatXLabel={(_, index) => tickLabels[index] ?? ''}

@@ -109,6 +109,7 @@ const useStyles = createStyles((palette) => ({
     minHeight: sizes.button,
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
     borderRadius: radius.field,
     borderWidth: 1,
     borderColor: palette.outline,

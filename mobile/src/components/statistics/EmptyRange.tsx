@@ -13,7 +13,7 @@ export function EmptyRange({ interval }: { interval: DateInterval }): ReactEleme
   const isCurrent = containsDate(interval, useToday());
   return (
     <EmptyState
-      illustration={<FocusTree size={132} growth={0.1} />}
+      illustration={<FocusTree size={104} />}
       title={t('statistics.empty.title')}
       message={t(isCurrent ? 'statistics.empty.current' : 'statistics.empty.past')}
       action={isCurrent ? startFocusAction : undefined}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { changeRangeKind, RANGE_KINDS, type DateRange } from '../../domain/statistics/dateRange';
 import { useToday } from '../../hooks/ui/useToday';
-import { Chip, ChipRow } from '../ui';
+import { Chip, ChipRow, Row } from '../ui';
 import { CustomRangeSheet } from './CustomRangeSheet';
 
 interface RangeChipsProps {
@@ -18,18 +18,21 @@ export function RangeChips({ range, onChange }: RangeChipsProps): ReactElement {
   return (
     <>
       <ChipRow>
-        {RANGE_KINDS.map((kind) => (
-          <Chip
-            key={kind}
-            label={t(`statistics.rangeKinds.${kind}`)}
-            isSelected={kind === range.kind}
-            onPress={() =>
-              kind === 'custom'
-                ? setIsChoosingDates(true)
-                : onChange(changeRangeKind(range, kind, today))
-            }
-          />
-        ))}
+        {/* The narrow gap lets the next chip show at the edge of common phones, as a hint to scroll. */}
+        <Row gap="xs">
+          {RANGE_KINDS.map((kind) => (
+            <Chip
+              key={kind}
+              label={t(`statistics.rangeKinds.${kind}`)}
+              isSelected={kind === range.kind}
+              onPress={() =>
+                kind === 'custom'
+                  ? setIsChoosingDates(true)
+                  : onChange(changeRangeKind(range, kind, today))
+              }
+            />
+          ))}
+        </Row>
       </ChipRow>
       {isChoosingDates && (
         <CustomRangeSheet

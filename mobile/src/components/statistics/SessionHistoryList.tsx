@@ -47,7 +47,7 @@ export function SessionHistoryList({
         <QueryView query={query}>
           {() => (
             <EmptyState
-              illustration={<FocusTree size={132} growth={0.1} />}
+              illustration={<FocusTree size={104} />}
               title={t(endDate ? 'sessionHistory.empty.beforeDate' : 'sessionHistory.empty.title')}
               message={t('sessionHistory.empty.message')}
               action={startFocusAction}

@@ -27,10 +27,10 @@ export function TreeScene({ summary }: { summary: TreeSummary }): ReactElement {
 
 const styles = StyleSheet.create({
   scene: {
-    aspectRatio: 1,
+    flexGrow: 1,
     justifyContent: 'flex-end',
     paddingHorizontal: spacing.sm,
-    paddingBottom: spacing.md,
+    paddingBottom: spacing.xl,
     overflow: 'hidden',
   },
 });

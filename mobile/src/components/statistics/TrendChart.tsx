@@ -1,16 +1,16 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
 
-import { findPeakIndex, type RangeStatistics } from '../../domain/statistics/rangeStatistics';
+import type { RangeStatistics } from '../../domain/statistics/rangeStatistics';
 import {
   createAxis,
   createTrendBuckets,
   getBucketSize,
   isUpcoming,
-  type Bucket,
 } from '../../domain/statistics/series';
+import { useBucketSelection } from '../../hooks/statistics/useBucketSelection';
 import { useCardWidth, useChartTheme } from '../../hooks/statistics/useChartTheme';
 import { useStatisticsFormatters } from '../../hooks/statistics/useStatisticsFormatters';
 import { useToday } from '../../hooks/ui/useToday';
@@ -32,11 +32,7 @@ export function TrendChart({ statistics, height }: TrendChartProps): ReactElemen
   const today = useToday();
   const formatters = useStatisticsFormatters();
   const buckets = useMemo(() => createTrendBuckets(statistics), [statistics]);
-  const [tappedBucket, setTappedBucket] = useState<Bucket>();
-  const selectedIndex =
-    tappedBucket && buckets.includes(tappedBucket)
-      ? buckets.indexOf(tappedBucket)
-      : findPeakIndex(buckets.map(({ seconds }) => seconds));
+  const [selectedIndex, selectIndex] = useBucketSelection(buckets);
   const selectedBucket = buckets[selectedIndex];
   const axis = createAxis(buckets);
   const data = buckets.map((bucket, index) => ({
@@ -75,7 +71,7 @@ export function TrendChart({ statistics, height }: TrendChartProps): ReactElemen
         interaction={{
           mode: 'tap',
           deselectOnOutsidePress: false,
-          onSelect: ({ index }) => setTappedBucket(buckets[index]),
+          onSelect: ({ index }) => selectIndex(index),
         }}
         formatXLabel={(index) => tickLabels[Number(index)] ?? ''}
         formatYLabel={(value) => formatters.formatAxisValue(value, axis)}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { RangeNavigator } from '../../components/statistics/RangeNavigator';
 import { TreeFigures } from '../../components/statistics/TreeFigures';
@@ -69,7 +70,7 @@ export function FocusTreeHistoryScreen(): ReactElement {
       />
       <QueryView query={query} skeleton={<Skeleton height={420} />}>
         {(summary) => (
-          <Card hasPadding={false}>
+          <Card hasPadding={false} style={styles.card}>
             <RangeNavigator range={range} onChange={setRange} />
             <TreeScene summary={summary} />
             <TreeFigures summary={summary} />
@@ -79,3 +80,5 @@ export function FocusTreeHistoryScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ card: { flexGrow: 1 } });

@@ -13,7 +13,7 @@ import {
   CONTENT_WIDTH,
 } from './cardLayout';
 import { createCardPainter, type CardPainter, type TextStyle } from './cardPainter';
-import { drawBackground, PHOTO_SCRIM, WALLPAPER_SCRIM } from './drawBackground';
+import { drawBackground, getWallpaperScrim, PHOTO_SCRIM } from './drawBackground';
 import { drawPie } from './drawPie';
 import { drawSeries } from './drawSeries';
 
@@ -51,7 +51,12 @@ function drawFooter(painter: CardPainter, footer: string, appName: string): void
     paragraph.paint(painter.canvas, x, FOOTER_CENTER_Y - paragraph.getHeight() / 2);
   };
   const footerWidth = CONTENT_WIDTH - APP_NAME_WIDTH;
-  drawCentered(footer, CARD_MARGIN, { width: footerWidth, fontSize: 36, maxLines: 2 });
+  const footerStyle = { width: footerWidth, fontSize: 36, maxLines: 2 };
+  const isWrapped = painter.layOutText(footer, footerStyle).getLineMetrics().length > 1;
+  drawCentered(isWrapped ? footer.replace(' · ', '\n') : footer, CARD_MARGIN, {
+    ...footerStyle,
+    fontSize: isWrapped ? 31 : 36,
+  });
   drawCentered(appName, CARD_MARGIN + footerWidth, {
     width: APP_NAME_WIDTH,
     fontSize: 42,
@@ -117,7 +122,11 @@ async function renderCard<Output>(
   if (!surface) throw new Error(`Cannot allocate a ${CARD_WIDTH} × ${CARD_HEIGHT} surface`);
 
   const painter = createCardPainter(surface.getCanvas(), fonts);
-  drawBackground(painter.canvas, picture, isPhoto ? PHOTO_SCRIM : WALLPAPER_SCRIM);
+  drawBackground(
+    painter.canvas,
+    picture,
+    isPhoto ? PHOTO_SCRIM : getWallpaperScrim(background.wallpaper),
+  );
   drawHeader(painter, content);
   if (content.body) drawBody(painter, content.body);
   drawFooter(painter, content.footer, appName);
