@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { useEraseLocalAccount } from '../../hooks/account/useEraseLocalAccount';
 import { useIsOnline } from '../../hooks/network/useIsOnline';
 import { useRealtimeEvent } from '../../hooks/realtime/useRealtimeEvent';
 import { useSocketId } from '../../hooks/realtime/useSocketId';
@@ -12,6 +13,7 @@ export function SyncHost(): null {
   const { syncEngine } = useLocalData();
   const isOnline = useIsOnline();
   const socketId = useSocketId();
+  const eraseLocalAccount = useEraseLocalAccount();
 
   // Events sent while the socket was closed are lost, so each new socket starts with a sync.
   useEffect(() => {
@@ -33,6 +35,7 @@ export function SyncHost(): null {
   );
 
   useRealtimeEvent('sync:changed', ({ cursor }) => void syncEngine.syncToCursor(cursor));
+  useRealtimeEvent('account:deleted', () => void eraseLocalAccount());
 
   return null;
 }

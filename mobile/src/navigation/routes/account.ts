@@ -1,1 +1,5 @@
-export const accountRoutes = {};
+import { AccountDataScreen } from '../../screens/account/AccountDataScreen';
+
+export const accountRoutes = {
+  AccountData: { screen: AccountDataScreen, linking: 'settings/data' },
+};

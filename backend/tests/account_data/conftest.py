@@ -1,0 +1,3 @@
+from tests.support.post_fixtures import category_id, post
+
+__all__ = ["category_id", "post"]
