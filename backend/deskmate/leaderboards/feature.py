@@ -4,7 +4,7 @@ from deskmate.feature import Feature
 from deskmate.leaderboards import totals
 from deskmate.leaderboards.router import router
 from deskmate.sync.signals import SessionsStored
-from deskmate.users.signals import ProfileUpdated, UserSuspended
+from deskmate.users.signals import ProfileUpdated, UserReinstated, UserSuspended
 
 feature = Feature(
     routers=[router],
@@ -12,6 +12,7 @@ feature = Feature(
         Hook(SessionsStored, totals.update_totals),
         Hook(ProfileUpdated, totals.apply_profile_update),
         Hook(UserSuspended, totals.apply_suspension_change),
+        Hook(UserReinstated, totals.apply_suspension_change),
     ],
     jobs=[Job(totals.delete_past_weeks, interval_seconds=3600)],
 )

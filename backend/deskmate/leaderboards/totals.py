@@ -18,7 +18,7 @@ from deskmate.sync.models import FocusSession
 from deskmate.sync.queries import CREDITED_SECONDS
 from deskmate.sync.signals import SessionsStored
 from deskmate.users.models import User
-from deskmate.users.signals import ProfileUpdated, UserSuspended
+from deskmate.users.signals import ProfileUpdated, UserReinstated, UserSuspended
 
 MAX_CLOCK_SKEW = timedelta(minutes=5)
 
@@ -120,7 +120,7 @@ async def apply_profile_update(context: Context, signal: ProfileUpdated) -> None
     await _copy_visibility(context, user_id=signal.current.id)
 
 
-async def apply_suspension_change(context: Context, signal: UserSuspended) -> None:
+async def apply_suspension_change(context: Context, signal: UserSuspended | UserReinstated) -> None:
     await _copy_visibility(context, user_id=signal.user_id)
 
 
