@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from deskmate.auth.dependencies import CurrentUser
-from deskmate.check_ins import service
+from deskmate.check_ins import rankings, service
 from deskmate.check_ins.schemas import (
     CheckInList,
     CheckInRequest,
@@ -11,7 +11,10 @@ from deskmate.check_ins.schemas import (
     CheckInWindows,
     TzOffsetMin,
 )
+from deskmate.check_ins.windows import CheckInKind
 from deskmate.core.dependencies import RequestContext
+from deskmate.core.schemas import LocalDate
+from deskmate.leaderboards.schemas import Ranking
 
 router = APIRouter(prefix="/check-ins", tags=["check-ins"])
 
@@ -47,3 +50,22 @@ async def update_check_in_windows(
     context: RequestContext, user: CurrentUser, windows: CheckInWindows
 ) -> None:
     await service.update_windows(context, user_id=user.id, windows=windows)
+
+
+@router.get("/rankings/time")
+async def get_check_in_time_ranking(
+    context: RequestContext,
+    user: CurrentUser,
+    kind: CheckInKind,
+    local_date: Annotated[LocalDate, Query(alias="localDate")],
+) -> Ranking:
+    """Rank one date's check-ins, earliest first. Each `value` is a `daySecond`."""
+    return await rankings.get_time_ranking(
+        context, viewer_id=user.id, kind=kind, local_date=local_date
+    )
+
+
+@router.get("/rankings/streak")
+async def get_check_in_streak_ranking(context: RequestContext, user: CurrentUser) -> Ranking:
+    """Rank the current streaks, longest first. Each `value` is a number of days."""
+    return await rankings.get_streak_ranking(context, viewer_id=user.id)

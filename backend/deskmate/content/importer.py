@@ -6,16 +6,23 @@ from uuid import UUID, uuid5
 
 from sqlalchemy.dialects.postgresql import insert
 
+from deskmate.content.models import Quote, Wallpaper
+from deskmate.content.schemas import QuoteInput, WallpaperInput
 from deskmate.core.context import Context
 from deskmate.core.database import Table
 from deskmate.core.schemas import Schema
 from deskmate.exams.models import Exam
 from deskmate.exams.schemas import CatalogueExamInput
+from deskmate.posts.models import Category
+from deskmate.posts.schemas import CategoryUpdate
 
 _ID_NAMESPACE = UUID("6f1d3c52-8a47-4e0b-9d35-2b7c41e9a8f3")
 
 _TABLES: dict[str, tuple[type[Table], type[Schema]]] = {
     "exams": (Exam, CatalogueExamInput),
+    "quotes": (Quote, QuoteInput),
+    "wallpapers": (Wallpaper, WallpaperInput),
+    "categories": (Category, CategoryUpdate),
 }
 
 

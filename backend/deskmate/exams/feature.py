@@ -6,7 +6,7 @@ from deskmate.users.signals import ProfileUpdated, UserDeleting
 feature = Feature(
     routers=[router.router, admin_router.router],
     hooks=[
-        Hook(ProfileUpdated, service.validate_target_exams),
+        Hook(ProfileUpdated, service.validate_profile_exams),
         Hook(UserDeleting, groups.leave_all_groups),
     ],
 )

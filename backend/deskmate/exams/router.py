@@ -10,7 +10,6 @@ from deskmate.exams.schemas import (
     ExamGroupMemberResponse,
     ExamResponse,
     PersonalExamInput,
-    PinExamRequest,
     PinnedExam,
 )
 
@@ -35,14 +34,6 @@ async def create_personal_exam(
 @router.get("/pinned")
 async def get_pinned_exam(context: RequestContext, user: CurrentUser) -> PinnedExam:
     return await service.get_pinned_exam(context, user_id=user.id, exam_id=user.pinned_exam_id)
-
-
-@router.put("/pinned")
-async def pin_exam(
-    context: RequestContext, user: CurrentUser, request: PinExamRequest
-) -> PinnedExam:
-    """Replace the pinned exam. A null `examId` removes the pin."""
-    return await service.pin_exam(context, user_id=user.id, exam_id=request.exam_id)
 
 
 @router.get("/{exam_id}")

@@ -57,10 +57,6 @@ class ExamResponse(CatalogueExamResponse):
     is_joined: bool
 
 
-class PinExamRequest(Schema):
-    exam_id: UUID | None
-
-
 class PinnedExam(Schema):
     exam: ExamResponse | None
 

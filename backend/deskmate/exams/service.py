@@ -70,23 +70,18 @@ async def require_catalogue_exams(context: Context, *, exam_ids: Collection[UUID
         raise ExamNotFoundError
 
 
-async def validate_target_exams(context: Context, signal: ProfileUpdated) -> None:
+async def validate_profile_exams(context: Context, signal: ProfileUpdated) -> None:
     """Check only newly chosen exams, so that a deactivated one does not block other edits."""
-    added_exam_ids = set(signal.current.target_exam_ids) - set(signal.previous.target_exam_ids)
+    previous, current = signal.previous, signal.current
+    added_exam_ids = set(current.target_exam_ids) - set(previous.target_exam_ids)
     await require_catalogue_exams(context, exam_ids=added_exam_ids)
+    if current.pinned_exam_id is not None and current.pinned_exam_id != previous.pinned_exam_id:
+        await get_exam(context, user_id=current.id, exam_id=current.pinned_exam_id)
 
 
 async def get_pinned_exam(context: Context, *, user_id: UUID, exam_id: UUID | None) -> PinnedExam:
     parameters = {"user_id": user_id, "exam_id": exam_id}
     return PinnedExam(exam=await context.fetch_first(ExamResponse, _SELECT_EXAM, parameters))
-
-
-async def pin_exam(context: Context, *, user_id: UUID, exam_id: UUID | None) -> PinnedExam:
-    exam = None if exam_id is None else await get_exam(context, user_id=user_id, exam_id=exam_id)
-    await context.execute(
-        update(User).where(col(User.id) == user_id).values(pinned_exam_id=exam_id)
-    )
-    return PinnedExam(exam=exam)
 
 
 async def create_personal_exam(

@@ -23,7 +23,7 @@ async def test_create_exam_rejects_an_end_date_before_its_date(admin):
 
 
 async def test_deactivating_an_exam_keeps_its_pin(admin, user, exam_id):
-    await user.client.put("/exams/pinned", json={"examId": exam_id})
+    await user.client.patch("/me", json={"pinnedExamId": exam_id})
 
     await admin.client.put(f"/admin/exams/{exam_id}", json={**CPA_EXAM, "isActive": False})
 

@@ -109,29 +109,29 @@ async def test_learner_cannot_change_a_catalogue_exam(user, exam_id, method):
 
 
 async def test_pin_exam_replaces_the_previous_pin(user, exam_id, personal_exam_id):
-    await user.client.put("/exams/pinned", json={"examId": exam_id})
+    await user.client.patch("/me", json={"pinnedExamId": exam_id})
 
-    await user.client.put("/exams/pinned", json={"examId": personal_exam_id})
+    await user.client.patch("/me", json={"pinnedExamId": personal_exam_id})
 
     assert (await get_pinned_exam(user))["id"] == personal_exam_id
 
 
 async def test_pin_exam_with_null_removes_the_pin(user, exam_id):
-    await user.client.put("/exams/pinned", json={"examId": exam_id})
+    await user.client.patch("/me", json={"pinnedExamId": exam_id})
 
-    await user.client.put("/exams/pinned", json={"examId": None})
+    await user.client.patch("/me", json={"pinnedExamId": None})
 
     assert await get_pinned_exam(user) is None
 
 
 async def test_pin_exam_rejects_the_personal_exam_of_another_user(other_user, personal_exam_id):
-    response = await other_user.client.put("/exams/pinned", json={"examId": personal_exam_id})
+    response = await other_user.client.patch("/me", json={"pinnedExamId": personal_exam_id})
 
     assert response.status_code == 404
 
 
 async def test_delete_personal_exam_removes_its_pin(user, personal_exam_id):
-    await user.client.put("/exams/pinned", json={"examId": personal_exam_id})
+    await user.client.patch("/me", json={"pinnedExamId": personal_exam_id})
 
     await user.client.delete(f"/exams/{personal_exam_id}")
 
