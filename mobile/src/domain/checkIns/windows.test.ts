@@ -5,6 +5,7 @@ import {
   DEFAULT_WINDOWS,
   getCheckInDate,
   getCurrentKind,
+  getLatestRankedDate,
   isWindowOpen,
   toClockTime,
   toDayMinute,
@@ -79,5 +80,15 @@ describe('getCurrentKind', () => {
 describe('toDayMinute', () => {
   it('orders a bedtime of 23:00 before 00:30', () => {
     expect(toDayMinute('sleep', '23:00')).toBeLessThan(toDayMinute('sleep', '00:30'));
+  });
+});
+
+describe('getLatestRankedDate', () => {
+  it.each([
+    ['wake', '03:00', '2027-01-11'],
+    ['sleep', '18:59', '2027-01-10'],
+    ['sleep', '19:00', '2027-01-11'],
+  ] as const)('for %s at %s is %s', (kind, time, expected) => {
+    expect(getLatestRankedDate(kind, parseTime(`2027-01-11T${time}`))).toBe(expected);
   });
 });

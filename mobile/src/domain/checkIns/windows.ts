@@ -91,6 +91,12 @@ export function getCurrentKind(windows: CheckInWindows, wallTime: number): Check
   return isBetweenWindowEnds ? 'sleep' : 'wake';
 }
 
+/** Returns the last date on which anyone can have checked in: before 19:00, last night for sleep. */
+export function getLatestRankedDate(kind: CheckInKind, wallTime: number): LocalDate {
+  const hasOpened = getDayMinute(wallTime) >= toDayMinute(kind, WINDOW_LIMITS[kind].start);
+  return addCalendarDays(getCheckInDate(wallTime), hasOpened ? 0 : -1);
+}
+
 /** Returns the offset east of UTC in minutes: 480 in Shanghai. */
 export function getTzOffsetMin(wallTime: number): number {
   return 0 - new Date(wallTime).getTimezoneOffset();

@@ -13,7 +13,7 @@ const SOURCES: ReminderSources = {
   settings: DEFAULT_REMINDER_SETTINGS,
   windows: DEFAULT_WINDOWS,
   checkIns: [],
-  openTodos: [],
+  dueTodos: [],
   pinnedExam: null,
   focusInterval: null,
 };
@@ -71,11 +71,12 @@ describe('check-in reminders', () => {
 
 describe('to-do reminders', () => {
   it('fire once for each due date from today on', () => {
-    const openTodos = ['2027-01-10', '2027-01-13', '2027-01-11', '2027-01-13', null].map(
-      (dueDate) => ({ title: 'Chapter 3', dueDate }),
-    );
+    const dueTodos = ['2027-01-10', '2027-01-13', '2027-01-11', '2027-01-13'].map((dueDate) => ({
+      title: 'Chapter 3',
+      dueDate,
+    }));
 
-    expect(listFireTimes('todo', { openTodos })).toEqual(['01-11 08:00', '01-13 08:00']);
+    expect(listFireTimes('todo', { dueTodos })).toEqual(['01-11 08:00', '01-13 08:00']);
   });
 });
 
@@ -115,7 +116,7 @@ describe('planReminders', () => {
   const busySources = {
     ...SOURCES,
     pinnedExam: { name: 'Mock exam', date: '2027-02-12' },
-    openTodos: Array.from({ length: 100 }, (_, index) => ({
+    dueTodos: Array.from({ length: 100 }, (_, index) => ({
       title: 'Chapter 3',
       dueDate: addCalendarDays('2027-01-11', index),
     })),
@@ -131,7 +132,10 @@ describe('planReminders', () => {
       const startAt = NOW + offsetMinutes * 60_000;
       const endAt = startAt + durationMinutes * 60_000;
 
-      const reminders = planReminders({ ...busySources, focusInterval: { startAt, endAt } }, startAt);
+      const reminders = planReminders(
+        { ...busySources, focusInterval: { startAt, endAt } },
+        startAt,
+      );
 
       expect(reminders.filter(({ fireAt }) => fireAt <= endAt)).toEqual([]);
     });

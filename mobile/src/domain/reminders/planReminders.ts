@@ -8,7 +8,7 @@ import {
   type CheckInWindows,
   type ClockTime,
 } from '../checkIns/windows';
-import { addCalendarDays, toLocalDate, type LocalDate } from '../dates/localDate';
+import { addCalendarDays, type LocalDate } from '../dates/localDate';
 import {
   EXAM_REMINDER_DAY_COUNTS,
   EXAM_REMINDER_MINUTE,
@@ -28,6 +28,11 @@ export type Reminder = {
   | { kind: 'exam'; examName: string; daysLeft: number }
 );
 
+export interface DueTodo {
+  title: string;
+  dueDate: LocalDate;
+}
+
 export interface FocusInterval {
   startAt: number;
   endAt: number;
@@ -37,7 +42,7 @@ export interface ReminderSources {
   settings: ReminderSettings;
   windows: CheckInWindows;
   checkIns: { kind: CheckInKind; localDate: LocalDate }[];
-  openTodos: { title: string; dueDate: LocalDate | null }[];
+  dueTodos: DueTodo[];
   pinnedExam: { name: string; date: LocalDate } | null;
   /** The session in progress, to its expected end, or else the one that ended last. */
   focusInterval: FocusInterval | null;
@@ -73,18 +78,14 @@ function listCheckInReminders(
     }));
 }
 
-function listTodoReminders({ openTodos }: ReminderSources, now: number): Reminder[] {
-  const today = toLocalDate(now);
-  const dueDates = openTodos.flatMap(({ dueDate }) =>
-    dueDate !== null && dueDate >= today ? [dueDate] : [],
-  );
-  return [...new Set(dueDates)]
+function listTodoReminders({ dueTodos }: ReminderSources): Reminder[] {
+  return [...new Set(dueTodos.map((todo) => todo.dueDate))]
     .sort()
     .slice(0, TODO_DATE_COUNT)
     .map((localDate) => ({
       kind: 'todo',
       localDate,
-      titles: openTodos.filter((todo) => todo.dueDate === localDate).map((todo) => todo.title),
+      titles: dueTodos.filter((todo) => todo.dueDate === localDate).map((todo) => todo.title),
       fireAt: toWallTime(localDate, TODO_REMINDER_MINUTE),
       expiresAt: getEndOfDay(localDate),
     }));
@@ -115,7 +116,7 @@ function deferPastFocus(reminder: Reminder, interval: FocusInterval | null): Rem
 export function planReminders(sources: ReminderSources, now: number): Reminder[] {
   return [
     ...CHECK_IN_KINDS.flatMap((kind) => listCheckInReminders(sources, kind, now)),
-    ...listTodoReminders(sources, now),
+    ...listTodoReminders(sources),
     ...listExamReminders(sources),
   ]
     .filter((reminder) => sources.settings.isEnabled[reminder.kind])

@@ -1,0 +1,87 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CheckInActions } from '../../components/checkIns/CheckInActions';
+import { CheckInBackground } from '../../components/checkIns/CheckInBackground';
+import { CheckInClock } from '../../components/checkIns/CheckInClock';
+import { CheckInHeader } from '../../components/checkIns/CheckInHeader';
+import { CheckInQuote } from '../../components/checkIns/CheckInQuote';
+import { WeekMarks } from '../../components/checkIns/WeekMarks';
+import { Button, Card, Column, DarkThemeScope, Screen, Skeleton, Text } from '../../components/ui';
+import {
+  CHECK_IN_KINDS,
+  DEFAULT_WINDOWS,
+  getCheckInDate,
+  getCurrentKind,
+  type CheckInKind,
+} from '../../domain/checkIns/windows';
+import { useCheckInContent } from '../../hooks/checkIns/useCheckInContent';
+import { useCheckInStatus } from '../../hooks/checkIns/useCheckInStatus';
+import { useClockValue } from '../../hooks/ui/useToday';
+import { getErrorMessage } from '../../services/api/errors';
+import { radius, sizes } from '../../styles/tokens';
+
+type CheckInScreenProps = StaticScreenProps<{ kind?: CheckInKind } | undefined>;
+
+export function CheckInScreen({ route }: CheckInScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data: status, error, isFetching, refetch } = useCheckInStatus();
+  const checkInDate = useClockValue(getCheckInDate);
+  const windows = status?.windows ?? DEFAULT_WINDOWS;
+  const currentKind = useClockValue((wallTime) => getCurrentKind(windows, wallTime));
+  const kind = CHECK_IN_KINDS.find((option) => option === route.params?.kind) ?? currentKind;
+  const { quote, wallpaper, isPending: isContentPending } = useCheckInContent(kind, checkInDate);
+
+  function renderFooter(): ReactElement {
+    if (error) {
+      return (
+        <Card>
+          <Column gap="md">
+            <Text role="heading" variant="heading" align="center">
+              {t('checkIns.loadError')}
+            </Text>
+            <Text color="textSecondary" align="center">
+              {getErrorMessage(error)}
+            </Text>
+            <Button
+              icon="refresh"
+              label={t('common.actions.retry')}
+              isLoading={isFetching}
+              onPress={() => void refetch()}
+            />
+          </Column>
+        </Card>
+      );
+    }
+    if (!status) return <Skeleton height={sizes.button} borderRadius={radius.full} />;
+    return (
+      <Column gap="lg">
+        <WeekMarks
+          lastDate={checkInDate}
+          markedDates={status.checkIns
+            .filter((row) => row.kind === kind)
+            .map((row) => row.localDate)}
+          onOpenCalendar={() => navigation.navigate('CheckInCalendar')}
+        />
+        <CheckInActions status={status} kind={kind} />
+      </Column>
+    );
+  }
+
+  return (
+    <DarkThemeScope>
+      <Screen
+        header={<CheckInHeader kind={kind} />}
+        footer={renderFooter()}
+        background={!isContentPending && <CheckInBackground kind={kind} wallpaper={wallpaper} />}
+      >
+        <Column fill justify="space-between" gap="lg">
+          <CheckInClock />
+          {quote && !error && <CheckInQuote quote={quote} />}
+        </Column>
+      </Screen>
+    </DarkThemeScope>
+  );
+}
