@@ -3,3 +3,4 @@ export * from './benchmark';
 export * from './captureScreen';
 export * from './devActions';
 export * from './fixtures';
+export * from './signIn';
