@@ -3,6 +3,7 @@ import { t } from 'i18next';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
+import { SCHOOL_NAME_MAX_LENGTH } from '../../components/schools/SchoolField';
 import { Grade, Identity, Interest } from '../../services/api/generated';
 import { createTextSchema } from '../../services/forms/textSchema';
 import { useCurrentUser } from '../auth/useCurrentUser';
@@ -17,7 +18,7 @@ const profileSchema = z.object({
     .nullable()
     .pipe(z.enum(Identity, { error: () => t('profile.identityRequired') })),
   grade: z.enum(Grade).nullable(),
-  school: createTextSchema(0, 80).transform((school) => school || null),
+  school: createTextSchema(0, SCHOOL_NAME_MAX_LENGTH).transform((school) => school || null),
   targetExamIds: z.array(z.string()),
   interests: z.array(z.enum(Interest)).max(MAX_INTEREST_COUNT),
 });
