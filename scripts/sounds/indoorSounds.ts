@@ -111,14 +111,14 @@ export function renderLibrary(random: Random): Track {
       [1, 1],
       [2.3, 0.5],
     ]);
-    addClip(events, tick, { time: second + 0.5, gain: 0.04, pan: 0.3 });
+    addClip(events, tick, { time: second + 0.5, gain: 0.09, pan: 0.3 });
   }
   const track = filterTrack(events, () => createReverb(random, 1.6, 0.1));
   addNoise(
     track,
     random,
     () => chainFilters(createFilter('bandPass', 170, 0.5), createFilter('lowPass', 1400)),
-    () => 0.3,
+    () => 0.2,
   );
   return track;
 }
@@ -132,7 +132,7 @@ export function renderChime(): Track {
       [2, 0.25],
       [4.07, 0.08],
     ]);
-    addClip(track, note, { time: index * 0.17, gain: 0.3, pan: 0.4 + 0.1 * index });
+    addClip(track, note, { time: 0.1 + index * 0.17, gain: 0.3, pan: 0.4 + 0.1 * index });
   });
   return track;
 }

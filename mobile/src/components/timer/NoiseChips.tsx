@@ -16,7 +16,7 @@ export function NoiseChips({ value, onChange }: NoiseChipsProps): ReactElement[]
   return NOISES.map((noise) => (
     <Chip
       key={noise}
-      icon={NOISE_ICONS[noise]}
+      icon={noise === 'none' ? undefined : NOISE_ICONS[noise]}
       label={t(`timer.noises.${noise}`)}
       isSelected={noise === value}
       onPress={() => onChange(noise)}

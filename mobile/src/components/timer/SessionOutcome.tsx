@@ -23,7 +23,7 @@ export function SessionOutcome({ timer }: { timer: Timer }): ReactElement {
     end: formatDate(session.endedAt, 'time'),
   });
   return (
-    <Column gap="screen" style={styles.outcome}>
+    <Column gap="screen" justify="center" style={styles.outcome}>
       <TreeCelebration
         tree={isTooShort ? SEEDLING : getTreeAppearance(session)}
         hasConfetti={session.state === 'completed' && !isTooShort}
@@ -40,4 +40,6 @@ export function SessionOutcome({ timer }: { timer: Timer }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ outcome: { paddingTop: 44, paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({
+  outcome: { flexGrow: 1, paddingTop: 40, paddingBottom: spacing.sm },
+});

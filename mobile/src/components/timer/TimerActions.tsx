@@ -5,7 +5,8 @@ import { StyleSheet } from 'react-native';
 import type { ActiveTimer } from '../../domain/timer/activeTimer';
 import { isInPomodoro } from '../../domain/timer/timer';
 import { useTimerControls } from '../../hooks/timer/useTimerControls';
-import { Button, ConfirmDialog, Row, type ButtonProps } from '../ui';
+import { sizes } from '../../styles/tokens';
+import { Button, ConfirmDialog, Row, Text, type ButtonProps } from '../ui';
 
 interface TimerActionsProps {
   timer: ActiveTimer;
@@ -29,6 +30,13 @@ export function TimerActions({ timer, onEndPress }: TimerActionsProps): ReactEle
   return (
     <>
       {isInPomodoro(timer) && <VoidPomodoroButton />}
+      {timer.phase === 'break' && (
+        <Row justify="center" style={styles.hint}>
+          <Text variant="caption" color="textSecondary">
+            {t('timer.running.breakHint')}
+          </Text>
+        </Row>
+      )}
       <Row gap="sm">
         <Button
           variant="secondary"
@@ -71,4 +79,8 @@ function VoidPomodoroButton(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ end: { flex: 3 }, primary: { flex: 5 } });
+const styles = StyleSheet.create({
+  hint: { minHeight: sizes.touchTarget },
+  end: { flex: 3 },
+  primary: { flex: 5 },
+});

@@ -1,7 +1,8 @@
 import {
   CommonActions,
   NavigationContainerRefContext,
-  StackActions,
+  type NavigationAction,
+  type NavigationState,
 } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
 
@@ -9,6 +10,18 @@ import { useTimerStore } from '../../store/timerStore';
 import { useActiveTimer } from './useActiveTimer';
 
 const OPEN_RUNNING_TIMER = CommonActions.navigate('RunningTimer', undefined, { pop: true });
+
+/** Removes the running timer wherever it is in the stack, since a link can open a screen over it. */
+function openSummary(state: NavigationState): NavigationAction {
+  const routes = state.routes.filter(
+    ({ name }) => name !== 'RunningTimer' && name !== 'SessionSummary',
+  );
+  return CommonActions.reset({
+    ...state,
+    index: routes.length,
+    routes: [...routes, { name: 'SessionSummary' }],
+  });
+}
 
 /** Opens the running timer and the Summary, and keeps a strict session on its screen. */
 export function useTimerNavigation(): void {
@@ -18,6 +31,7 @@ export function useTimerNavigation(): void {
   const isInRoom = useTimerStore((state) => state.isInRoom);
   const timerId = activeTimer?.id;
   const interruption = activeTimer?.interruption;
+  const voidCount = activeTimer?.voidCount;
   const isFullScreen = activeTimer?.preset.studyMode === 'strict' && !isInRoom;
 
   useEffect(() => {
@@ -27,7 +41,7 @@ export function useTimerNavigation(): void {
   useEffect(() => {
     if (interruption && !useTimerStore.getState().isInRoom)
       navigation?.dispatch(OPEN_RUNNING_TIMER);
-  }, [interruption, navigation]);
+  }, [interruption, navigation, voidCount]);
 
   useEffect(() => {
     if (!isFullScreen) return;
@@ -41,12 +55,6 @@ export function useTimerNavigation(): void {
   }, [isFullScreen, navigation]);
 
   useEffect(() => {
-    if (!endedTimerId || !navigation) return;
-    const isTimerShown = navigation.getCurrentRoute()?.name === 'RunningTimer';
-    navigation.dispatch(
-      isTimerShown
-        ? StackActions.replace('SessionSummary')
-        : CommonActions.navigate('SessionSummary'),
-    );
+    if (endedTimerId) navigation?.dispatch(openSummary);
   }, [endedTimerId, navigation]);
 }

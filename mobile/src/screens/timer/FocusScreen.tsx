@@ -38,7 +38,20 @@ export function FocusScreen({ route }: FocusScreenProps): ReactElement {
 
   return (
     <Screen
-      header={<TabHeader title={title} />}
+      header={
+        <TabHeader
+          title={title}
+          actions={
+            <Button
+              variant="secondary"
+              size="small"
+              icon="people-outline"
+              label={t('coStudy.title')}
+              onPress={() => navigation.navigate('CoStudy', { preset, todoId: todo?.id })}
+            />
+          }
+        />
+      }
       footer={
         <Button
           icon="play"

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CoStudyMemberStatuses } from '../../components/coStudy/CoStudyMemberStatuses';
 import { DimmedClock } from '../../components/timer/DimmedClock';
 import { EndTimerDialog } from '../../components/timer/EndTimerDialog';
 import { RunningDial } from '../../components/timer/RunningDial';
@@ -50,6 +51,9 @@ function RunningTimer({ timer }: { timer: ActiveTimer }): ReactElement {
           header={<TimerHeader timer={timer} />}
           footer={<TimerActions timer={timer} onEndPress={() => setIsConfirmingEnd(true)} />}
         >
+          {timer.interruption && (
+            <Banner message={t(`timer.interruptions.${timer.interruption}`)} />
+          )}
           <Column gap="screen" justify="center" style={styles.content}>
             <Column gap="xs">
               <Text variant="label" color="textSecondary" align="center" aria-live="polite">
@@ -60,9 +64,7 @@ function RunningTimer({ timer }: { timer: ActiveTimer }): ReactElement {
               </Text>
             </Column>
             <RunningDial timer={timer} />
-            {timer.interruption && (
-              <Banner message={t(`timer.interruptions.${timer.interruption}`)} />
-            )}
+            {timer.coStudyId && <CoStudyMemberStatuses coStudyId={timer.coStudyId} />}
           </Column>
         </Screen>
       </View>

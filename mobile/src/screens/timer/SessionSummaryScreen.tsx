@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CoStudyParticipants } from '../../components/coStudy/CoStudyParticipants';
 import { CompleteTodoButton } from '../../components/timer/CompleteTodoButton';
 import { SessionFigures } from '../../components/timer/SessionFigures';
 import { SessionNotices } from '../../components/timer/SessionNotices';
@@ -39,6 +40,7 @@ function SessionSummary({ timer }: { timer: Timer }): ReactElement {
       {!isDiscarded(timer) && (
         <>
           <SessionFigures session={session} />
+          {timer.coStudyId && <CoStudyParticipants coStudyId={timer.coStudyId} />}
           <FormTextField
             multiline
             control={control}

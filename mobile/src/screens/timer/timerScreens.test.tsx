@@ -198,6 +198,19 @@ describe('the Summary', () => {
     expect(getRouteName()).toBe('PostEditor');
   });
 
+  it('replaces the running timer also when another screen covers it', async () => {
+    await startSession();
+    await act(async () => navigation.navigate('PostEditor'));
+
+    await tickAfter(3300);
+
+    expect(navigation.getRootState().routes.map(({ name }) => name)).toEqual([
+      'Tabs',
+      'PostEditor',
+      'SessionSummary',
+    ]);
+  });
+
   it('saves the note on Back', async () => {
     await startSession();
     await tickAfter(3300);
