@@ -1,6 +1,6 @@
 """How each type of report target is read and removed."""
 
-from typing import Any
+from typing import Any, assert_never
 from uuid import UUID
 
 from sqlalchemy import Select, literal, select, update
@@ -13,6 +13,9 @@ from deskmate.moderation.models import ReportTargetType
 from deskmate.posts.comments import delete_comment
 from deskmate.posts.models import Comment, Post
 from deskmate.posts.service import delete_post
+from deskmate.rooms.messages import remove_message
+from deskmate.rooms.models import Room, RoomMessage
+from deskmate.rooms.moderation import close_room
 from deskmate.users.models import User
 
 
@@ -31,6 +34,11 @@ def _select_snapshot(author_id: Any, title: Any, text: Any) -> Select[*tuple[Any
 _NO_TEXT = literal("")
 _ID_COLUMNS_AND_SNAPSHOTS = {
     ReportTargetType.USER: (col(User.id), _select_snapshot(User.id, User.nickname, _NO_TEXT)),
+    ReportTargetType.ROOM: (col(Room.id), _select_snapshot(Room.host_id, Room.title, Room.topic)),
+    ReportTargetType.MESSAGE: (
+        col(RoomMessage.id),
+        _select_snapshot(RoomMessage.user_id, _NO_TEXT, RoomMessage.text),
+    ),
     # The lock serialises concurrent reports, so that the third always counts the other two.
     ReportTargetType.POST: (
         col(Post.id),
@@ -63,7 +71,13 @@ async def remove_target(
             await context.execute(
                 update(User).where(col(User.id) == target_id).values(nickname=nickname)
             )
+        case ReportTargetType.ROOM:
+            await close_room(context, room_id=target_id)
+        case ReportTargetType.MESSAGE:
+            await remove_message(context, message_id=target_id)
         case ReportTargetType.POST:
             await delete_post(context, post_id=target_id)
         case ReportTargetType.COMMENT:
             await delete_comment(context, comment_id=target_id)
+        case _:
+            assert_never(target_type)

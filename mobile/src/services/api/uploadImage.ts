@@ -1,0 +1,29 @@
+import { http } from './client';
+import type { ImageResponse } from './generated';
+
+const UPLOAD_TIMEOUT_MS = 120_000;
+
+interface UploadOptions {
+  /** Receives a fraction from 0 to 1. */
+  onProgress?: (progress: number) => void;
+  signal?: AbortSignal;
+}
+
+/**
+ * Uploads a file from `PhotoLibrary.getFormFile`. The generated `createUpload` is not used, since
+ * its serializer turns React Native's file descriptor into a string.
+ */
+export async function uploadImage(
+  file: Blob,
+  { onProgress, signal }: UploadOptions = {},
+): Promise<ImageResponse> {
+  const form = new FormData();
+  form.append('file', file);
+  const response = await http.post<ImageResponse>('/uploads', form, {
+    headers: { 'Content-Type': 'multipart/form-data' },
+    timeout: UPLOAD_TIMEOUT_MS,
+    signal,
+    onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
+  });
+  return response.data;
+}
