@@ -4,6 +4,7 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock
 jest.mock('react-native-reanimated', () => ({
   ...require('react-native-reanimated/mock'),
   useReducedMotion: () => false,
+  useAnimatedRef: () => Object.assign(() => {}, { current: null }),
   useComposedEventHandler: () => () => {},
 }));
 jest.mock('react-native-keyboard-controller', () =>

@@ -6,8 +6,8 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
-import { renderAsync } from '@testing-library/react-native';
+import { notifyManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
+import { act, renderAsync } from '@testing-library/react-native';
 import MockAdapter from 'axios-mock-adapter';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -47,6 +47,9 @@ interface RenderOptions {
 }
 
 const Stack = createNativeStackNavigator();
+
+// Queries settle outside a test's own events, and React expects every update inside `act`.
+notifyManager.setNotifyFunction(act);
 
 beforeEach(async () => {
   await AsyncStorage.clear();
