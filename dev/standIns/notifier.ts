@@ -26,6 +26,7 @@ export function createStandInNotifier(controls: DevControls): StandInNotifier {
       return getPermission();
     },
     getPermission,
+    openSettings: async () => controls.recordCall('notifier.openSettings'),
     schedule(notification) {
       controls.recordCall('notifier.schedule', notification);
       pending.set(notification.id, notification);

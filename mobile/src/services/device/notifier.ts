@@ -1,5 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { t } from 'i18next';
+import { Linking } from 'react-native';
 
 import type { AppLifecycle } from './appLifecycle';
 
@@ -24,6 +25,8 @@ export interface Notifier {
   /** Creates the Android channels and asks for permission if the system still allows a prompt. */
   registerDevice(): Promise<NotificationPermission>;
   getPermission(): Promise<NotificationPermission>;
+  /** Opens the app's page in the system settings, where a denied permission can be granted. */
+  openSettings(): Promise<void>;
   schedule(notification: LocalNotification): Promise<void>;
   /** Removes the notification, whether pending or delivered. An unknown `id` is ignored. */
   cancel(id: string): Promise<void>;
@@ -114,6 +117,7 @@ export function createNotifier(appLifecycle: AppLifecycle): Notifier {
       );
     },
     getPermission,
+    openSettings: () => Linking.openSettings(),
     schedule,
     async cancel(id) {
       await Notifications.cancelScheduledNotificationAsync(id);
