@@ -6,6 +6,7 @@ from sqlalchemy import ColumnElement, Select, Uuid, bindparam, func, select, uni
 from sqlalchemy.orm import aliased
 from sqlmodel import col
 
+from deskmate.blocks.models import Block
 from deskmate.blocks.queries import exclude_blocked_users
 from deskmate.core.context import Context
 from deskmate.leaderboards.models import WeeklyFocusTotal
@@ -23,6 +24,10 @@ from deskmate.users.queries import select_user_summary
 _VIEWER_ID = bindparam("viewer_id", type_=Uuid)
 _USER_ID = col(WeeklyFocusTotal.user_id)
 _MINUTES = col(WeeklyFocusTotal.focus_minutes)
+_IS_RANKED = (col(WeeklyFocusTotal.week_start) == bindparam("week_start")) & ~col(
+    WeeklyFocusTotal.is_hidden
+)
+_OwnTotal = aliased(WeeklyFocusTotal)
 
 
 @dataclass(frozen=True)
@@ -31,55 +36,68 @@ class _Statements:
     own_entry: Select[*tuple[Any, ...]]
 
 
-def _build_statements(scope_condition: ColumnElement[bool]) -> _Statements:
-    conditions = (
-        col(WeeklyFocusTotal.week_start) == bindparam("week_start"),
-        ~col(WeeklyFocusTotal.is_hidden),
-        scope_condition,
-    )
-    top_totals = (
+def _select_top_entries(condition: ColumnElement[bool]) -> Select[*tuple[Any, ...]]:
+    totals = (
         select(_USER_ID, _MINUTES)
-        .where(*conditions)
+        .where(_IS_RANKED, condition)
         .order_by(_MINUTES.desc(), _USER_ID)
         .limit(RANKING_SIZE)
         .subquery()
     )
-    top_entries = (
+    return (
         select(
-            func.rank().over(order_by=top_totals.c.focus_minutes.desc()).label("rank"),
+            func.rank().over(order_by=totals.c.focus_minutes.desc()).label("rank"),
             select_user_summary().label("user"),
-            top_totals.c.focus_minutes.label("value"),
+            totals.c.focus_minutes.label("value"),
         )
-        .join_from(top_totals, User, col(User.id) == top_totals.c.user_id)
-        .order_by(top_totals.c.focus_minutes.desc(), top_totals.c.user_id)
+        .join_from(totals, User, col(User.id) == totals.c.user_id)
+        .order_by(totals.c.focus_minutes.desc(), totals.c.user_id)
     )
 
-    own_total = aliased(WeeklyFocusTotal)
-    higher_count = select(func.count()).where(*conditions, own_total.focus_minutes < _MINUTES)
-    own_entry = (
+
+def _count_higher_totals(*conditions: ColumnElement[bool]) -> ColumnElement[int]:
+    is_higher = col(_OwnTotal.focus_minutes) < _MINUTES
+    return select(func.count()).where(_IS_RANKED, is_higher, *conditions).scalar_subquery()
+
+
+def _select_own_entry(higher_count: ColumnElement[int]) -> Select[*tuple[Any, ...]]:
+    return (
         select(
-            (higher_count.scalar_subquery() + 1).label("rank"),
+            (higher_count + 1).label("rank"),
             select_user_summary().label("user"),
-            col(own_total.focus_minutes).label("value"),
+            col(_OwnTotal.focus_minutes).label("value"),
         )
-        .join_from(own_total, User)
+        .join_from(_OwnTotal, User)
         .where(
-            col(own_total.user_id) == _VIEWER_ID,
-            col(own_total.week_start) == bindparam("week_start"),
-            ~col(own_total.is_hidden),
+            col(_OwnTotal.user_id) == _VIEWER_ID,
+            col(_OwnTotal.week_start) == bindparam("week_start"),
+            ~col(_OwnTotal.is_hidden),
         )
     )
-    return _Statements(top_entries, own_entry)
 
 
-_viewer_and_followee_ids = union_all(
-    select(_VIEWER_ID), select(col(Follow.followee_id)).where(col(Follow.follower_id) == _VIEWER_ID)
+# A block deletes the follows between its two users, so partners need no check for one.
+_IS_VIEWER_OR_FOLLOWEE = _USER_ID.in_(
+    union_all(
+        select(_VIEWER_ID),
+        select(col(Follow.followee_id)).where(col(Follow.follower_id) == _VIEWER_ID),
+    )
+)
+_IS_BLOCKED = _USER_ID.in_(
+    union_all(
+        select(col(Block.blocked_id)).where(col(Block.blocker_id) == _VIEWER_ID),
+        select(col(Block.blocker_id)).where(col(Block.blocked_id) == _VIEWER_ID),
+    )
 )
 _STATEMENTS_BY_SCOPE = {
-    # A block deletes the follows between its two users.
-    LeaderboardScope.PARTNERS: _build_statements(_USER_ID.in_(_viewer_and_followee_ids)),
-    LeaderboardScope.EVERYONE: _build_statements(
-        exclude_blocked_users(_USER_ID, viewer_id=_VIEWER_ID)
+    LeaderboardScope.PARTNERS: _Statements(
+        _select_top_entries(_IS_VIEWER_OR_FOLLOWEE),
+        _select_own_entry(_count_higher_totals(_IS_VIEWER_OR_FOLLOWEE)),
+    ),
+    LeaderboardScope.EVERYONE: _Statements(
+        _select_top_entries(exclude_blocked_users(_USER_ID, viewer_id=_VIEWER_ID)),
+        # Subtracting the few blocked users lets the large count read nothing but the index.
+        _select_own_entry(_count_higher_totals() - _count_higher_totals(_IS_BLOCKED)),
     ),
 }
 

@@ -10,11 +10,12 @@ from sqlmodel import col
 from deskmate.auth.schemas import AuthenticatedUser
 from deskmate.core.context import Context
 from deskmate.core.pagination import Page, PageRequest, Paginator
+from deskmate.core.schemas import Schema
 from deskmate.partners.profiles import (
     IS_SAME_SCHOOL,
-    PUBLIC_PROFILE_COLUMNS,
     VIEWER_ID,
     build_viewer_parameters,
+    list_public_profiles,
 )
 from deskmate.partners.queries import is_user_visible
 from deskmate.partners.schemas import Match, MatchFilters
@@ -26,6 +27,11 @@ SAME_SCHOOL_POINTS = 2
 SHARED_INTEREST_POINTS = 1
 
 STATEMENT_CACHE_SIZE = 256
+
+
+class _UserScore(Schema):
+    id: UUID
+    score: int
 
 
 def _has_exam(parameter_name: str) -> ColumnElement[bool]:
@@ -72,15 +78,14 @@ def _build_score_parameters(context: Context, *, viewer: AuthenticatedUser) -> d
 @lru_cache(STATEMENT_CACHE_SIZE)
 def _build_paginator(
     *, exam_count: int, interest_count: int, filter_names: tuple[str, ...]
-) -> Paginator[Match]:
+) -> Paginator[_UserScore]:
     score = _build_score(exam_count=exam_count, interest_count=interest_count)
-    statement = select(*PUBLIC_PROFILE_COLUMNS, score.label("score")).where(
+    statement = select(col(User.id), score.label("score")).where(
         *(_FILTER_CONDITIONS[name] for name in filter_names),
         col(User.id) != VIEWER_ID,
         is_user_visible(viewer_id=VIEWER_ID),
-        score > 0,
     )
-    return Paginator(Match, statement, order_by=[score, col(User.id)], descending=True)
+    return Paginator(_UserScore, statement, order_by=[score, col(User.id)], descending=True)
 
 
 async def list_matches(
@@ -93,7 +98,15 @@ async def list_matches(
         filter_names=tuple(filter_values),
     )
     parameters = _build_score_parameters(context, viewer=viewer) | filter_values
-    return await paginator.fetch_page(context, page, parameters)
+    scored_page = await paginator.fetch_page(context, page, parameters)
+
+    # Zero scores are dropped here, because a WHERE condition would score every user twice.
+    scores = {item.id: item.score for item in scored_page.items if item.score > 0}
+    profiles = await list_public_profiles(context, viewer=viewer, user_ids=list(scores))
+    matches = [Match(**dict(profile), score=scores[profile.user.id]) for profile in profiles]
+    matches.sort(key=lambda match: (match.score, match.user.id), reverse=True)
+    has_more = len(scores) == len(scored_page.items)
+    return Page(items=matches, next_cursor=scored_page.next_cursor if has_more else None)
 
 
 async def get_score(context: Context, *, viewer: AuthenticatedUser, user_id: UUID) -> int:

@@ -3,7 +3,8 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Text, Uuid, bindparam, case, false, func, select
+from sqlalchemy import Text, Uuid, any_, bindparam, case, false, func, select
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import col
 
 from deskmate.auth.schemas import AuthenticatedUser
@@ -30,7 +31,7 @@ _week_minutes = (
     .scalar_subquery()
 )
 
-PUBLIC_PROFILE_COLUMNS = (
+_PROFILE_COLUMNS = (
     select_user_summary().label("user"),
     col(User.identity),
     col(User.grade),
@@ -41,8 +42,10 @@ PUBLIC_PROFILE_COLUMNS = (
     case((~col(User.hide_from_rankings), func.coalesce(_week_minutes, 0))).label("week_minutes"),
 )
 
-_visible_profiles = select(*PUBLIC_PROFILE_COLUMNS).where(is_user_visible(viewer_id=VIEWER_ID))
-_SELECT_PROFILE = _visible_profiles.where(col(User.id) == bindparam("user_id"))
+_visible_profiles = select(*_PROFILE_COLUMNS).where(is_user_visible(viewer_id=VIEWER_ID))
+_SELECT_PROFILES = _visible_profiles.where(
+    col(User.id) == any_(bindparam("user_ids", type_=ARRAY(Uuid)))
+)
 _FOLLOWEES = Paginator(
     PublicProfile,
     _visible_profiles.join_from(User, Follow, col(Follow.followee_id) == User.id).where(
@@ -54,7 +57,7 @@ _FOLLOWEES = Paginator(
 
 
 def build_viewer_parameters(context: Context, *, viewer: AuthenticatedUser) -> dict[str, Any]:
-    """Return the values of the parameters in `PUBLIC_PROFILE_COLUMNS`."""
+    """Return the values of the parameters that describe the viewer and the week."""
     return {
         "viewer_id": viewer.id,
         "viewer_school_key": viewer.school_key,
@@ -62,15 +65,21 @@ def build_viewer_parameters(context: Context, *, viewer: AuthenticatedUser) -> d
     }
 
 
+async def list_public_profiles(
+    context: Context, *, viewer: AuthenticatedUser, user_ids: list[UUID]
+) -> list[PublicProfile]:
+    parameters = build_viewer_parameters(context, viewer=viewer) | {"user_ids": user_ids}
+    return await context.fetch_all(PublicProfile, _SELECT_PROFILES, parameters)
+
+
 async def get_public_profile(
     context: Context, *, viewer: AuthenticatedUser, user_id: UUID
 ) -> PublicProfile:
     """Raise `UserNotFoundError` for a blocked or suspended user too, so a block stays private."""
-    parameters = build_viewer_parameters(context, viewer=viewer) | {"user_id": user_id}
-    profile = await context.fetch_first(PublicProfile, _SELECT_PROFILE, parameters)
-    if profile is None:
+    profiles = await list_public_profiles(context, viewer=viewer, user_ids=[user_id])
+    if not profiles:
         raise UserNotFoundError
-    return profile
+    return profiles[0]
 
 
 async def list_followees(
