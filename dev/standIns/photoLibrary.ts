@@ -13,6 +13,7 @@ export function createStandInPhotoLibrary(controls: DevControls): PhotoLibrary {
       return Promise.resolve('saved');
     },
     pickImages,
+    getFormFile: async (uri) => (await fetch(uri)).blob(),
     openSettings() {
       controls.recordCall('photoLibrary.openSettings');
       return Promise.resolve();

@@ -10,6 +10,8 @@ export interface PhotoLibrary {
   saveImage(file: OutputFile): Promise<'saved' | 'denied'>;
   /** Lets the user choose at most `limit` images. Rejects if the picker itself fails. */
   pickImages(limit: number): Promise<PickedImages>;
+  /** Returns the value that `FormData` sends as the file of a picked image. */
+  getFormFile(imageUri: string): Promise<Blob>;
   /** Opens the app's page in the system settings, where a denied permission can be granted. */
   openSettings(): Promise<void>;
 }
@@ -28,6 +30,9 @@ export function createPhotoLibrary(
       return 'saved';
     },
     pickImages: (limit) => appLifecycle.runWithSystemDialog(() => pickImages(limit)),
+    // React Native streams such a descriptor from disk, in place of a Blob.
+    getFormFile: (uri) =>
+      Promise.resolve({ uri, name: 'image.jpg', type: 'image/jpeg' } as unknown as Blob),
     openSettings: () => Linking.openSettings(),
   };
 }
