@@ -7,18 +7,13 @@ import type {
 } from '../src/domain/rooms/roomPageProtocol';
 import { sendEvent } from './bridge';
 import type { LocalTracks } from './capture';
+import { VIDEO_ENCODINGS } from './videoEncodings';
 
 export interface RemoteTrack {
   userId: string;
   track: MediaStreamTrack;
 }
 
-/** Simulcast layers from low to high, the order that the server declares to Janus. */
-const VIDEO_ENCODINGS: RTCRtpEncodingParameters[] = [
-  { rid: 'l', scaleResolutionDownBy: 4, maxBitrate: 120_000 },
-  { rid: 'm', scaleResolutionDownBy: 2, maxBitrate: 350_000 },
-  { rid: 'h', scaleResolutionDownBy: 1, maxBitrate: 1_200_000 },
-];
 const STATS_INTERVAL_MS = 2000;
 
 /**
