@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import type { ExamGroupMemberResponse } from '../../services/api/generated';
-import { Avatar, ListCard, ListRow, Tag } from '../ui';
+import { UserRow } from '../partners/UserRow';
+import { Tag } from '../ui';
 
 interface ExamGroupMemberRowProps {
   member: ExamGroupMemberResponse;
@@ -16,18 +17,11 @@ export function ExamGroupMemberRow({ member, onOpen }: ExamGroupMemberRowProps):
   const { formatDate } = useFormatters();
   const isCurrentUser = useCurrentUser().id === member.user.id;
   return (
-    <ListCard>
-      <ListRow
-        title={member.user.nickname}
-        subtitle={t('exams.group.joinedOn', { date: formatDate(member.joinedAt, 'dayMonth') })}
-        leading={<Avatar user={member.user} size={40} />}
-        trailing={
-          isCurrentUser ? (
-            <Tag tone="accent" label={t('exams.group.you')} style={{ alignSelf: 'center' }} />
-          ) : undefined
-        }
-        onPress={isCurrentUser ? undefined : () => onOpen(member.user.id)}
-      />
-    </ListCard>
+    <UserRow
+      user={member.user}
+      detail={t('exams.group.joinedOn', { date: formatDate(member.joinedAt, 'dayMonth') })}
+      trailing={isCurrentUser && <Tag tone="accent" label={t('exams.group.you')} />}
+      onPress={isCurrentUser ? undefined : () => onOpen(member.user.id)}
+    />
   );
 }
