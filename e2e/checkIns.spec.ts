@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import type { StandInNotifier } from '../dev/standIns/notifier';
 import type { LocalNotification } from '../mobile/src/services/device/notifier';
 import { createUser, expect, getStandInCalls, runDevAction, signInAgain, test } from './support';
 
@@ -63,7 +64,11 @@ test('a check-in is shared as a card', async ({ openApp }) => {
 test('moving the wake window moves its reminder, whose tap opens the check-in', async ({
   openApp,
 }) => {
-  const page = await openApp({ user: await createUser(), time: MORNING, path: '/settings/check-in' });
+  const page = await openApp({
+    user: await createUser(),
+    time: MORNING,
+    path: '/settings/check-in',
+  });
   await page.getByRole('button', { name: /Wake window/ }).click();
   await page.getByRole('tab', { name: 'Closes 10:00' }).click();
   await page.getByRole('radiogroup', { name: 'Hour' }).getByRole('radio', { name: '04' }).click();
@@ -79,7 +84,10 @@ test('moving the wake window moves its reminder, whose tap opens the check-in', 
       Date.parse('2027-01-11T07:30:00+08:00'),
     );
   }).toPass();
-  await page.evaluate((id) => deskmateDev.services.notifier.tapNotification(id), reminderId);
+  await page.evaluate(
+    (id) => (deskmateDev.services.notifier as StandInNotifier).tapNotification(id),
+    reminderId,
+  );
 
   await expect(page.getByText(/Open until 08:00/)).toBeVisible();
 });

@@ -8,10 +8,10 @@ import { createTestApp, type TestApp } from '../../../../dev/testing/testApp';
 import { TEST_START_TIME } from '../../../../dev/testing/testServices';
 import { buildTimerSetup } from '../../../../dev/testing/timers';
 import { ReminderHost } from '../../components/reminders/ReminderHost';
+import { DEFAULT_PRESET } from '../../domain/focus/presets';
 import { DEFAULT_REMINDER_SETTINGS } from '../../domain/reminders/reminderSettings';
 import { useReminderSettingsStore } from '../../store/reminderSettingsStore';
 import { resetTimerStore, startTimer } from '../../store/timerStore';
-import { DEFAULT_PRESET } from '../../domain/focus/presets';
 import { ReminderSettingsScreen } from './ReminderSettingsScreen';
 
 const WAKE_ID = 'reminder:wake:2027-01-11';
