@@ -1,6 +1,5 @@
 """Builds the JSON export. PostgreSQL serialises the rows, so a long history costs Python little."""
 
-
 from pydantic.alias_generators import to_camel
 from sqlalchemy import Select, Text, bindparam, cast, func, inspect, select
 from sqlmodel import col

@@ -15,6 +15,7 @@ from deskmate.exams.models import Exam, ExamGroupMember
 from deskmate.moderation.models import Report
 from deskmate.partners.models import Follow
 from deskmate.posts.models import Comment, Post, PostLike
+from deskmate.rooms.models import Room, RoomMessage
 from deskmate.sync.models import FocusSession, Todo
 
 
@@ -46,6 +47,8 @@ SECTIONS = (
         "joined_at",
         ["socket_id", "expires_at", "is_connected"],
     ),
+    Section("hostedRooms", Room, "host_id", "created_at", ["code", "revision", "empty_since"]),
+    Section("roomMessages", RoomMessage, "user_id", "sequence", ["sequence"]),
     Section("posts", Post, "author_id", "created_at", ["excerpt", "search_vector"]),
     Section("comments", Comment, "author_id", "created_at"),
     Section("likes", PostLike, "user_id", "created_at"),

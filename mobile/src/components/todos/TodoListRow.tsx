@@ -56,7 +56,7 @@ export const TodoListRow = memo(function TodoListRow({
 
   return (
     <View style={[styles.slice, isFirst && styles.firstSlice, isLast && styles.lastSlice]}>
-      {isDragged && <View style={styles.dragHighlight} />}
+      {isDragged && <View testID="drag-highlight" style={styles.dragHighlight} />}
       <TodoRow
         todo={todo}
         today={today}
