@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { reportFailedWrite } from '../../hooks/sync/reportFailedWrite';
 import { useLocalStore } from '../../hooks/sync/useLocalStore';
 import { useFormatters } from '../../hooks/ui/useFormatters';
+import { ApiError, getErrorMessage } from '../../services/api/errors';
 import type { RejectedRow } from '../../services/database/syncRepository';
 import { showToast } from '../../store/toastStore';
 import { Button, IconButton, ListCard, ListRow, Sheet, Text } from '../ui';
@@ -63,7 +64,7 @@ export function RejectedRowsSheet({
             key={row.id}
             icon={row.tableName === 'todos' ? 'checkbox-outline' : 'timer-outline'}
             title={formatTitle(row)}
-            subtitle={row.message}
+            subtitle={getErrorMessage(new ApiError(row.code, row.message))}
             trailing={
               <IconButton
                 variant="plain"

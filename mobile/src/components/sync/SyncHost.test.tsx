@@ -85,7 +85,7 @@ it('lists a rejected row with the reason, and uploads it again on request', asyn
   server.invalidIds.add(todo.id);
   fireEvent.press(screen.getByRole('checkbox'));
   fireEvent.press(await screen.findByText('Review'));
-  await screen.findByText('This row is not valid');
+  await screen.findByText('Some of its details are not valid.');
 
   server.invalidIds.clear();
   fireEvent.press(screen.getByText('Try again'));

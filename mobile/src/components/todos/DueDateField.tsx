@@ -34,7 +34,7 @@ export function DueDateField({ value, today, onChange, onPick }: DueDateFieldPro
       ))}
       <Chip
         role="button"
-        icon="calendar-outline"
+        icon={pickedDate ? undefined : 'calendar-outline'}
         label={pickedDate ? formatDate(pickedDate, 'dayMonthShort') : t('todos.dates.pick')}
         isSelected={pickedDate !== null}
         onPress={onPick}

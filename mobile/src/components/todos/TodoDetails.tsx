@@ -6,7 +6,8 @@ import { getTodoPreset, type TodoWithProgress } from '../../domain/todos/todo';
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import { Text } from '../ui';
 
-const SEPARATOR = ' · ';
+const NO_BREAK_SPACE = '\u00a0';
+const SEPARATOR = `${NO_BREAK_SPACE}· `;
 const DAYS_PER_WEEK = 7;
 
 interface TodoDetailsProps {
@@ -49,7 +50,8 @@ export function TodoDetails({ todo, today, isDone }: TodoDetailsProps): ReactEle
   const labels = isDone
     ? [studiedLabel, repeatLabel]
     : [formatTarget(), t(`timer.studyModes.${todo.studyMode}`), repeatLabel];
-  const caption = labels.filter(Boolean).join(SEPARATOR);
+  // Lines break between labels, never inside one.
+  const caption = labels.flatMap((label) => (label ? [label.replaceAll(' ', NO_BREAK_SPACE)] : [])).join(SEPARATOR);
   if (caption === '') return null;
 
   return (

@@ -78,6 +78,7 @@ export function TodoEditor({ onClose, ...options }: TodoEditorProps): ReactEleme
           label={t('todos.editor.notes')}
           characterLimit={TODO_NOTES_MAX_LENGTH}
           multiline
+          style={styles.notes}
         />
         <DueDateField
           value={dueDate.value}
@@ -108,4 +109,4 @@ export function TodoEditor({ onClose, ...options }: TodoEditorProps): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({ saveButton: { flex: 1 } });
+const styles = StyleSheet.create({ notes: { minHeight: sizes.button }, saveButton: { flex: 1 } });

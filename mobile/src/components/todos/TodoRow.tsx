@@ -20,7 +20,7 @@ export interface TodoRowProps {
   todo: TodoWithProgress;
   today: LocalDate;
   actions: TodoActions;
-  /** Replaces the Start button. */
+  /** Replaces the Start button and the caption. */
   trailing?: ReactNode;
   onEdit: (todo: Todo) => void;
   onLongPress?: () => void;
@@ -72,7 +72,7 @@ export function TodoRow({
         >
           {title}
         </Text>
-        <TodoDetails todo={todo} today={today} isDone={isDone} />
+        {!trailing && <TodoDetails todo={todo} today={today} isDone={isDone} />}
       </Touchable>
       {!isDone &&
         (trailing ?? (

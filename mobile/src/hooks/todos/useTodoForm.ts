@@ -18,12 +18,18 @@ import {
   buildTodoFields,
   getNewTodoValues,
   getTodoValues,
+  type TodoFields,
   type TodoFormValues,
 } from '../../domain/todos/todoForm';
 import { ORDER_SPACING } from '../../domain/todos/todoOrder';
+import { getTodoGroup } from '../../domain/todos/todoSchedule';
 import { readMaxOrder } from '../../services/database/todoRepository';
 import { createTextSchema } from '../../services/forms/textSchema';
+import { showToast } from '../../store/toastStore';
 import { useLocalStore } from '../sync/useLocalStore';
+
+/** The rows that fit on a small phone. */
+const VISIBLE_ROW_COUNT = 5;
 
 const todoFormSchema = z.object({
   title: createTextSchema(1, TODO_TITLE_MAX_LENGTH),
@@ -38,7 +44,7 @@ const todoFormSchema = z.object({
 export interface TodoFormOptions {
   /** The to-do to edit. Without it, the form creates one. */
   todo?: Todo;
-  /** The number of existing to-dos, which picks a new one's colour. */
+  /** The number of existing to-dos. */
   todoCount: number;
   today: LocalDate;
   onSaved: () => void;
@@ -57,12 +63,18 @@ export function useTodoForm({ todo, todoCount, today, onSaved }: TodoFormOptions
     defaultValues: todo ? getTodoValues(todo) : getNewTodoValues(todoCount),
   });
 
+  function confirmOffScreenTodo(fields: TodoFields): void {
+    if (getTodoGroup(fields, today) === 'upcoming') showToast(t('todos.toasts.addedToUpcoming'));
+    else if (todoCount >= VISIBLE_ROW_COUNT) showToast(t('todos.toasts.addedToToday'));
+  }
+
   async function saveTodo(values: TodoFormValues): Promise<void> {
     const fields = buildTodoFields(values, todo, today);
     try {
       const order = todo?.order ?? (await readMaxOrder(store)) + ORDER_SPACING;
       await store.saveRow('todos', { ...fields, id: todo?.id ?? newTodoId, order });
       onSaved();
+      if (!todo) confirmOffScreenTodo(fields);
     } catch {
       form.setError('root', { message: t('sync.saveFailed') });
     }
