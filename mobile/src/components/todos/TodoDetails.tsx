@@ -51,7 +51,9 @@ export function TodoDetails({ todo, today, isDone }: TodoDetailsProps): ReactEle
     ? [studiedLabel, repeatLabel]
     : [formatTarget(), t(`timer.studyModes.${todo.studyMode}`), repeatLabel];
   // Lines break between labels, never inside one.
-  const caption = labels.flatMap((label) => (label ? [label.replaceAll(' ', NO_BREAK_SPACE)] : [])).join(SEPARATOR);
+  const caption = labels
+    .flatMap((label) => (label ? [label.replaceAll(' ', NO_BREAK_SPACE)] : []))
+    .join(SEPARATOR);
   if (caption === '') return null;
 
   return (
