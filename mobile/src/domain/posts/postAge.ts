@@ -1,8 +1,7 @@
 import { differenceInHours, differenceInMinutes } from 'date-fns';
 
 export type PostAge =
-  | { unit: 'now' | 'date' }
-  | { unit: 'minutes' | 'hours' | 'days'; count: number };
+  { unit: 'now' | 'date' } | { unit: 'minutes' | 'hours' | 'days'; count: number };
 
 /** Returns the unit in which to show how old a post is. After a week that is its date. */
 export function getPostAge(createdAt: string, now: number): PostAge {

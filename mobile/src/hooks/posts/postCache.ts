@@ -47,7 +47,10 @@ export function updatePostCounters(
   counters: PostCounters,
 ): void {
   updatePostInFeeds(queryClient, postId, counters);
-  queryClient.setQueryData<PostDetail>(getPostKey(postId), (post) => post && { ...post, ...counters });
+  queryClient.setQueryData<PostDetail>(
+    getPostKey(postId),
+    (post) => post && { ...post, ...counters },
+  );
 }
 
 export function removePostFromFeeds(queryClient: QueryClient, postId: string): void {

@@ -1,1 +1,7 @@
-export const postRoutes = {};
+import { PostDetailScreen } from '../../screens/posts/PostDetailScreen';
+import { PostEditorScreen } from '../../screens/posts/PostEditorScreen';
+
+export const postRoutes = {
+  PostDetail: { screen: PostDetailScreen, linking: 'posts/:postId' },
+  PostEditor: { screen: PostEditorScreen },
+};
