@@ -29,6 +29,15 @@ hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, 
 hypothesis_settings.load_profile("seeded")
 
 
+def pytest_addoption(parser):
+    parser.addoption(
+        "--examples",
+        type=int,
+        default=3,
+        help="valid examples, and invalid examples, that tests/contract sends to each operation",
+    )
+
+
 @dataclass
 class Account:
     """A signed-in user. `client` sends the user's token with every request."""

@@ -8,6 +8,8 @@ from tests.contract.operations import DOCUMENT, OPERATIONS
 PUBLIC_OPERATION_NAMES = {
     "get_health",
     "get_time",
+    # Image URLs are loaded without headers. Their ids cannot be guessed.
+    "get_upload_file",
     "send_sign_in_code",
     "sign_in_with_code",
     "sign_in_with_password",
