@@ -7,6 +7,7 @@ from collections import Counter
 from dataclasses import replace
 from random import Random
 
+import httpx
 import jsonschema_rs
 import pytest
 import requests
@@ -36,7 +37,7 @@ def example_count(request):
 
 
 @pytest.fixture
-async def learners(open_context, create_client, user):
+async def learners(open_context, user):
     """Load the demo data, and return signed-in accounts that own some of it."""
     async with open_context() as context:
         await import_content(context, directory=CONTENT_DIRECTORY)
@@ -47,10 +48,7 @@ async def learners(open_context, create_client, user):
         tokens = {
             user_id: await issue_token(context, user_id=user_id) for user_id in result.scalars()
         }
-    return [
-        replace(user, id=user_id, token=token, client=create_client(token))
-        for user_id, token in tokens.items()
-    ]
+    return [replace(user, id=user_id, token=token) for user_id, token in tokens.items()]
 
 
 @pytest.fixture
@@ -92,20 +90,22 @@ def find_acknowledgement_errors(event_name, reply):
     return find_schema_errors(SCHEMAS["ErrorResponse"], reply["error"])
 
 
-async def send_case(account, case):
+async def send_case(client, token, case):
     options = case.as_transport_kwargs(base_url="http://testserver")
     prepared = requests.Request(
         **{name: value for name, value in options.items() if name in REQUEST_OPTION_NAMES}
     ).prepare()
-    return await account.client.request(
-        prepared.method, prepared.url, content=prepared.body, headers=dict(prepared.headers)
+    headers = {**prepared.headers, "Authorization": f"Bearer {token}"}
+    return await client.request(
+        prepared.method, prepared.url, content=prepared.body, headers=headers
     )
 
 
 async def test_generated_requests_get_documented_replies(
-    learners, admin, create_user, prepare_operation, example_count
+    app, learners, admin, create_user, prepare_operation, example_count
 ):
     schema, random = load_schema(), Random(0)
+    client = httpx.AsyncClient(transport=httpx.ASGITransport(app, raise_app_exceptions=False))
     failures, status_counts = [], Counter()
     # Deletions come last, so that the other operations still find rows.
     for operation in sorted(OPERATIONS, key=lambda operation: operation.method == "DELETE"):
@@ -117,7 +117,7 @@ async def test_generated_requests_get_documented_replies(
             case.path_parameters, case.query, case.body = replace_ids(
                 [case.path_parameters, case.query, case.body], ids_by_table, random
             )
-            response = await send_case(account, case)
+            response = await send_case(client, account.token, case)
             status_counts[response.status_code] += 1
             errors = find_response_errors(operation, response)
             failures += [(response.request.url, case.body, error) for error in errors]
