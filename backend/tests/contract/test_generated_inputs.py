@@ -130,11 +130,15 @@ async def test_generated_socket_events_get_documented_acknowledgements(
     learners, connect_socket, prepare_operation, example_count
 ):
     schema, random = load_schema(), Random(0)
+    # Generation blocks the event loop, which would make open sockets miss their pings.
+    cases_by_name = {
+        name: generate_cases(schema[f"/{name}"]["POST"], example_count)
+        for name in CLIENT_EVENT_NAMES
+    }
     sockets = [await connect_socket(account) for account in learners]
     failures, outcome_counts = [], Counter()
-    for name in CLIENT_EVENT_NAMES:
+    for name, cases in cases_by_name.items():
         ids_by_table = await prepare_operation()
-        cases = generate_cases(schema[f"/{name}"]["POST"], example_count)
         for case in cases:
             if not isinstance(case.body, JSON_TYPES):
                 continue
