@@ -8,6 +8,7 @@ import { createRealtimeClient } from '../mobile/src/services/realtime/realtimeCl
 import { prepareBrowser } from './browserSetup';
 import type { DevControls } from './devControls';
 import { createBrowserConnectivity } from './standIns/connectivity';
+import { limitDatabaseCount } from './standIns/browserDatabase';
 import { createCommonStandIns } from './standIns/commonStandIns';
 import { StandInRichTextEditor } from './standIns/StandInRichTextEditor';
 import { StandInRoomPage } from './standIns/StandInRoomPage';
@@ -23,7 +24,7 @@ export async function createBrowserServices(
     apiUrl,
     clock: createClock(),
     connectivity: createBrowserConnectivity(),
-    database: createDatabase(),
+    database: limitDatabaseCount(createDatabase()),
     fallbackFonts: [NotoSansSC_600SemiBold],
     noisePlayer: createNoisePlayer(),
     realtimeClient: createRealtimeClient(apiUrl),

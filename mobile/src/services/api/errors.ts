@@ -16,11 +16,11 @@ export class ApiError extends Error {
 
 function toApiError(error: unknown): ApiError | null {
   if (error instanceof ApiError) return error;
-  if (!isAxiosError<{ code?: string; message?: string }>(error)) return null;
+  if (!isAxiosError<{ code?: string; message?: string } | null>(error)) return null;
   if (!error.response) {
     return new ApiError(error.code === 'ETIMEDOUT' ? 'timeout' : 'network', error.message);
   }
-  const { code, message } = error.response.data;
+  const { code, message } = error.response.data ?? {};
   // Every refusal by the API has both fields, so any other reply is from a proxy in front of it.
   return new ApiError(code ?? 'service_unavailable', message ?? error.message);
 }
