@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCoStudyRequest } from '../../hooks/coStudy/useCoStudyRequest';
 import { usePresetLabels } from '../../hooks/coStudy/usePresetLabels';
+import { useSocketId } from '../../hooks/realtime/useSocketId';
 import type { PendingInvitation } from '../../services/api/generated';
 import { useServices } from '../../services/ServicesContext';
 import { showErrorToast } from '../../store/toastStore';
@@ -17,6 +18,7 @@ export function InvitationCard({ invitation }: { invitation: PendingInvitation }
   const styles = useStyles();
   const navigation = useNavigation();
   const { realtimeClient } = useServices();
+  const isConnected = useSocketId() !== null;
   const { coStudyId, inviter, preset } = invitation;
   const labels = usePresetLabels(preset);
   const join = useCoStudyRequest('costudy:join', {
@@ -45,6 +47,7 @@ export function InvitationCard({ invitation }: { invitation: PendingInvitation }
           variant="secondary"
           size="small"
           label={t('coStudy.invitation.decline')}
+          disabled={!isConnected}
           isLoading={decline.isPending}
           style={styles.action}
           onPress={() => decline.mutate()}
@@ -52,6 +55,7 @@ export function InvitationCard({ invitation }: { invitation: PendingInvitation }
         <Button
           size="small"
           label={t('coStudy.join.action')}
+          disabled={!isConnected}
           isLoading={join.isPending}
           style={styles.action}
           onPress={() => join.mutate({ coStudyId })}

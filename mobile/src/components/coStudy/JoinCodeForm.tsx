@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { extractJoinCode, JOIN_CODE_LENGTH } from '../../domain/coStudy/joinCode';
 import { useCoStudyRequest } from '../../hooks/coStudy/useCoStudyRequest';
+import { useSocketId } from '../../hooks/realtime/useSocketId';
 import { getErrorMessage } from '../../services/api/errors';
 import type { CoStudyDetail } from '../../services/api/generated';
 import { spacing } from '../../styles/tokens';
@@ -15,6 +16,7 @@ interface JoinCodeFormProps {
 
 export function JoinCodeForm({ initialCode, onJoined }: JoinCodeFormProps): ReactElement {
   const { t } = useTranslation();
+  const isConnected = useSocketId() !== null;
   const [code, setCode] = useState(extractJoinCode(initialCode ?? ''));
   const [error, setError] = useState<string>();
   const join = useCoStudyRequest('costudy:join', {
@@ -48,6 +50,7 @@ export function JoinCodeForm({ initialCode, onJoined }: JoinCodeFormProps): Reac
             <Button
               size="small"
               label={t('coStudy.join.action')}
+              disabled={!isConnected}
               isLoading={join.isPending}
               style={{ marginRight: spacing.xs }}
               onPress={submitCode}

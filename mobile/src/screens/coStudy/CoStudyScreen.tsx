@@ -51,6 +51,7 @@ export function CoStudyScreen({
           <Button
             icon="people-outline"
             label={t('coStudy.host.action')}
+            disabled={!isConnected}
             isLoading={create.isPending}
             onPress={() => create.mutate(preset)}
           />
