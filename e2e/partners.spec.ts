@@ -4,7 +4,7 @@ import { follow, listExams, uploadCurrentSession } from './support/partners';
 test('acceptance 08: a shared exam and grade match both users with score 5', async ({
   openApp,
 }) => {
-  const exam = (await listExams(await createUser())).find(({ nameEn }) => nameEn.includes('CPA'))!;
+  const exam = (await listExams(await createUser())).at(-1)!;
   const profile = { identity: 'graduate', grade: 'doctoral' } as const;
   const mei = await createUser({ ...profile, targetExamIds: [exam.id], nickname: 'Mei' });
   const jun = await createUser({ ...profile, targetExamIds: [exam.id], nickname: 'Jun' });
@@ -63,7 +63,7 @@ test('blocking a partner removes them from the leaderboard and lists them in Set
   await expect(page.getByRole('button', { name: 'Rank 1, You, 2 min' })).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Settings' }).click();
-  await page.getByRole('button', { name: 'Blocked users' }).click();
+  await page.getByRole('button', { name: 'Blocked people' }).click();
   await page.getByRole('button', { name: 'Unblock Jun' }).click();
   await expect(page.getByText("You haven't blocked anyone")).toBeVisible();
   expect(await callApi('GET', '/blocks', { as: mei })).toMatchObject({ items: [] });

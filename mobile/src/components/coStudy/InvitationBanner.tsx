@@ -12,7 +12,7 @@ import { createStyles } from '../../styles/createStyles';
 import { durations, radius, spacing } from '../../styles/tokens';
 import { InvitationCard } from './InvitationCard';
 
-export const BANNER_DURATION_MS = 12_000;
+const BANNER_DURATION_MS = 12_000;
 
 /** Shows a new invitation above any screen, but never interrupts a running session. */
 export function InvitationBanner(): ReactElement | null {
@@ -46,7 +46,11 @@ export function InvitationBanner(): ReactElement | null {
       exiting={FadeOutUp.duration(durations.short)}
       style={[styles.banner, { top: insets.top + spacing.sm }]}
     >
-      <InvitationCard key={invitation.coStudyId} invitation={invitation} />
+      <InvitationCard
+        key={invitation.coStudyId}
+        invitation={invitation}
+        onDismiss={() => setShownId(null)}
+      />
     </Animated.View>
   );
 }

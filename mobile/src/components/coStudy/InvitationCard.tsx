@@ -11,9 +11,15 @@ import { useServices } from '../../services/ServicesContext';
 import { showErrorToast } from '../../store/toastStore';
 import { createStyles } from '../../styles/createStyles';
 import { spacing } from '../../styles/tokens';
-import { Avatar, Button, Card, Column, Row, Text } from '../ui';
+import { Avatar, Button, Card, Column, IconButton, Row, Text } from '../ui';
 
-export function InvitationCard({ invitation }: { invitation: PendingInvitation }): ReactElement {
+interface InvitationCardProps {
+  invitation: PendingInvitation;
+  /** Adds a button that hides the card without answering. */
+  onDismiss?: () => void;
+}
+
+export function InvitationCard({ invitation, onDismiss }: InvitationCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -41,6 +47,15 @@ export function InvitationCard({ invitation }: { invitation: PendingInvitation }
             {labels.timing} · {labels.studyMode}
           </Text>
         </Column>
+        {onDismiss && (
+          <IconButton
+            variant="plain"
+            icon="close"
+            label={t('coStudy.invitation.later')}
+            style={styles.dismiss}
+            onPress={onDismiss}
+          />
+        )}
       </Row>
       <Row gap="sm">
         <Button
@@ -68,4 +83,5 @@ export function InvitationCard({ invitation }: { invitation: PendingInvitation }
 const useStyles = createStyles((palette) => ({
   card: { gap: spacing.sm, paddingBottom: spacing.md, borderColor: palette.accent },
   action: { flex: 1 },
+  dismiss: { marginHorizontal: -spacing.sm },
 }));

@@ -14,6 +14,9 @@ import { Banner, Column, OfflineBanner, QueryView, ScrollContent, useRefreshCont
 import { PODIUM_SIZE, RankingPodium } from './RankingPodium';
 import { RankingRow } from './RankingRow';
 
+/** In a ranking this short the viewer's own row is easy to find, so it is not pinned. */
+const MAX_UNPINNED_COUNT = 7;
+
 interface RankingListProps {
   query: UseQueryResult<{ items: RankingEntry[]; ownEntry: RankingEntry | null }, unknown>;
   formatValue: (value: number) => string;
@@ -69,7 +72,7 @@ export function RankingList({
           </Column>
         }
       />
-      {ownEntry && podiumCount > 0 && (
+      {ownEntry && items.length > MAX_UNPINNED_COUNT && (
         <View testID="own-rank" style={styles.ownRank}>
           <RankingRow entry={ownEntry} {...entryProps} />
         </View>

@@ -18,7 +18,7 @@ export function LandscapeHeader({ palette, title }: LandscapeHeaderProps): React
       <Landscape palette={palette} />
       <LinearGradient
         colors={[overlayColors.transparent, overlayColors.scrim]}
-        style={StyleSheet.absoluteFill}
+        style={styles.scrim}
       />
       <Text role="heading" variant="heading" style={styles.title}>
         {title}
@@ -28,6 +28,7 @@ export function LandscapeHeader({ palette, title }: LandscapeHeaderProps): React
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 132, justifyContent: 'flex-end', padding: spacing.lg },
+  scrim: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 72 },
+  header: { flexGrow: 1, minHeight: 132, justifyContent: 'flex-end', padding: spacing.lg },
   title: { color: overlayColors.text },
 });

@@ -11,7 +11,7 @@ import { Banner, Button, Column, ListCard, ListRow, Text, TextField } from '../u
 
 export const SCHOOL_NAME_MAX_LENGTH = 80;
 
-const SUGGESTION_COUNT = 5;
+const SUGGESTION_PAGE_SIZE = 5;
 
 interface SchoolFieldProps {
   value: string;
@@ -27,6 +27,7 @@ export function SchoolField({ value, onChange, error }: SchoolFieldProps): React
   const location = useMutation({ mutationFn: () => locationProvider.getCoarseLocation() });
   // Null until the learner types or asks for nearby schools, and again after a pick.
   const [query, setQuery] = useState<string | null>(null);
+  const [shownCount, setShownCount] = useState(SUGGESTION_PAGE_SIZE);
 
   const text = query ?? findSchool(value)?.name[language] ?? value;
   const origin = location.data?.status === 'found' ? location.data.coordinates : null;
@@ -35,6 +36,7 @@ export function SchoolField({ value, onChange, error }: SchoolFieldProps): React
 
   function changeText(typedName: string): void {
     setQuery(typedName);
+    setShownCount(SUGGESTION_PAGE_SIZE);
     onChange(getStoredSchoolName(typedName));
   }
 
@@ -73,7 +75,7 @@ export function SchoolField({ value, onChange, error }: SchoolFieldProps): React
       )}
       {suggestions.length > 0 && (
         <ListCard>
-          {suggestions.slice(0, SUGGESTION_COUNT).map(({ name, cityName }) => (
+          {suggestions.slice(0, shownCount).map(({ name, cityName }) => (
             <ListRow
               key={name.en}
               icon="school-outline"
@@ -83,6 +85,14 @@ export function SchoolField({ value, onChange, error }: SchoolFieldProps): React
               onPress={() => pickSchool(name.en)}
             />
           ))}
+          {suggestions.length > shownCount && (
+            <Button
+              variant="text"
+              size="small"
+              label={t('schools.more')}
+              onPress={() => setShownCount(shownCount + SUGGESTION_PAGE_SIZE)}
+            />
+          )}
         </ListCard>
       )}
       <Text variant="caption" color="textSecondary">

@@ -12,6 +12,7 @@ export function useProfileSummary({ identity, weekMinutes }: PublicProfile): str
   const shownMinutes = weekMinutes < 60 ? weekMinutes : Math.round(weekMinutes / 60) * 60;
   return t('partners.summary', {
     identity: identityName,
-    duration: formatDuration(shownMinutes * 60),
+    // Non-breaking spaces keep the figure on one line with its unit.
+    duration: formatDuration(shownMinutes * 60).replace(/ /g, '\u00a0'),
   });
 }

@@ -44,7 +44,7 @@ export function CoStudyScreen({
       {!isConnected && <Banner icon="sync-outline" message={t('common.reconnecting')} />}
       <JoinCodeForm key={code} initialCode={code} onJoined={openLobby} />
       <CoStudyInvitations />
-      <Card hasPadding={false}>
+      <Card hasPadding={false} style={styles.hostCard}>
         <LandscapeHeader palette="lake" title={t('coStudy.host.title')} />
         <Column gap="lg" style={styles.hostContent}>
           <Text color="textSecondary">{t('coStudy.host.message')}</Text>
@@ -61,4 +61,7 @@ export function CoStudyScreen({
   );
 }
 
-const styles = StyleSheet.create({ hostContent: { padding: spacing.lg } });
+const styles = StyleSheet.create({
+  hostCard: { flexGrow: 1 },
+  hostContent: { padding: spacing.lg },
+});
