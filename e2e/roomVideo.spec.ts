@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { FRECKLED_CHEEK, WALL } from './rooms/fakeCamera';
+import { EYE, FRECKLED_CHEEK, WALL, type Region } from './rooms/fakeCamera';
 import { countLiveDeviceTracks, getVideoStats, measureRegion, sumStats } from './rooms/mediaProbes';
 import {
   closeSheet,
@@ -104,27 +104,28 @@ test('room video: an enlarged tile reaches 1280×720 while a grid tile stays sma
   await expect.poll(async () => (await getVideoStats(kai.page, jun.user)).size).toBe('640×360');
 });
 
-test('room video: the filter smooths skin, and only skin, in what a peer receives', async ({
+test('room video: the filter smooths skin and keeps edges in what a peer receives', async ({
   members: { host, jun },
 }) => {
-  const measureCheek = () => measureRegion(host.page, jun.user, FRECKLED_CHEEK);
+  const measureReceived = async (region: Region) =>
+    (await measureRegion(host.page, jun.user, region)).deviation;
+  const measureOwnWall = async () => (await measureRegion(jun.page, jun.user, WALL)).mean;
   await enlargeTo720p(host, jun);
-  await expect.poll(async () => (await measureCheek()).deviation).toBeGreaterThan(8);
-  const cheek = await measureCheek();
-  const wall = await measureRegion(host.page, jun.user, WALL);
+  await expect.poll(() => measureReceived(FRECKLED_CHEEK)).toBeGreaterThan(8);
+  const cheek = await measureReceived(FRECKLED_CHEEK);
+  const eye = await measureReceived(EYE);
+  const wall = await measureOwnWall();
 
   await getButton(jun.page, 'Camera and beauty').click();
   await jun.page.getByRole('switch', { name: /Beauty filter/ }).click();
-
-  // Blur from the encoder would lower the deviation too, but it would not brighten.
   await expect(async () => {
-    const filteredCheek = await measureCheek();
-    expect(filteredCheek.deviation).toBeLessThan(cheek.deviation * 0.75);
-    expect(filteredCheek.mean).toBeGreaterThan(cheek.mean + 2);
-    expect(
-      Math.abs((await measureRegion(host.page, jun.user, WALL)).mean - wall.mean),
-    ).toBeLessThan(2);
+    expect(await measureReceived(FRECKLED_CHEEK)).toBeLessThan(cheek * 0.75);
+    expect(await measureReceived(EYE)).toBeGreaterThan(eye * 0.95);
+    expect((await getVideoStats(host.page, jun.user)).size).toBe('1280×720');
   }).toPass({ timeout: 90_000 });
+
+  // Measured at the sender: Chromium encodes canvas frames with another range (docs/room-video.md).
+  expect(Math.abs((await measureOwnWall()) - wall)).toBeLessThan(2);
 });
 
 test("room video: a host's mute stops audio at the media server", async ({

@@ -5,8 +5,11 @@ const WIDTH = 1280;
 const HEIGHT = 720;
 const FRAME_RATE = 8;
 
-/** Regions of the picture, as `[left, top, width, height]` in a 1280×720 frame. */
+/** A part of the 1280×720 picture. */
+export type Region = readonly [left: number, top: number, width: number, height: number];
+
 export const FRECKLED_CHEEK = [548, 392, 48, 36] as const;
+export const EYE = [578, 340, 32, 32] as const;
 export const WALL = [200, 200, 48, 36] as const;
 
 function drawFreckles(left: number, top: number): string {

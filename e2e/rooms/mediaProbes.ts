@@ -2,6 +2,7 @@
 import type { Frame, Page } from '@playwright/test';
 
 import type { TestUser } from '../support';
+import type { Region } from './fakeCamera';
 
 declare global {
   var peerConnections: RTCPeerConnection[];
@@ -91,7 +92,7 @@ export interface RegionLuma {
 export async function measureRegion(
   page: Page,
   sender: TestUser,
-  region: readonly [number, number, number, number],
+  region: Region,
 ): Promise<RegionLuma> {
   const frame = await getRoomFrame(page);
   return frame.locator(`video[data-user-id="${sender.user.id}"]`).evaluate((video, bounds) => {

@@ -106,6 +106,8 @@ export function openVideoConnection({
 
   return {
     setLayers(nextLayers) {
+      // Each request makes the media server ask the visible members for a key frame.
+      if (JSON.stringify(nextLayers) === JSON.stringify(layers)) return;
       layers = nextLayers;
       sendRequest('video:layers', { layers });
     },
