@@ -26,13 +26,15 @@ interface OpenAppOptions {
 /** Opens the app on a new device: a browser context with its own storage. */
 export type OpenApp = (options?: OpenAppOptions) => Promise<Page>;
 
-/** Messages that come from the browser preview itself, not from the app. */
+/** Messages that come from the browser or a library, not from the app. */
 const PREVIEW_MESSAGE_PATTERNS = [
   // Chromium logs every refused or failed request, and its use of software rendering.
   /^(Failed to load resource|WebSocket connection to)/,
   /GL Driver|WebGL/,
   // Paper animates with React Native's native driver, which a browser lacks.
   /`useNativeDriver` is not supported/,
+  // TenTap's prebuilt editor page registers its list item once for each kind of list.
+  /^\[tiptap warn\]: Duplicate extension names found: \['listItem'\]/,
 ];
 
 function buildLocalStorage({ user, time, controls }: OpenAppOptions): Record<string, string> {
