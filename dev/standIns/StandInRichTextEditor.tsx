@@ -33,14 +33,18 @@ export function StandInRichTextEditor(props: RichTextEditorProps): ReactElement 
   const frameRef = useRef<HTMLIFrameElement>(null);
   const [page] = useState(() => createEditorPage(editor));
 
-  useImperativeHandle(editor.webviewRef, () => {
-    const webView: Pick<WebView, 'postMessage' | 'injectJavaScript' | 'requestFocus'> = {
-      postMessage: (message) => frameRef.current?.contentWindow?.postMessage(message, '*'),
-      injectJavaScript: (script) => frameRef.current?.contentWindow?.window.eval(script),
-      requestFocus: () => frameRef.current?.focus(),
-    };
-    return webView as WebView;
-  }, []);
+  useImperativeHandle(
+    editor.webviewRef,
+    () => {
+      const webView: Pick<WebView, 'postMessage' | 'injectJavaScript' | 'requestFocus'> = {
+        postMessage: (message) => frameRef.current?.contentWindow?.postMessage(message, '*'),
+        injectJavaScript: (script) => frameRef.current?.contentWindow?.window.eval(script),
+        requestFocus: () => frameRef.current?.focus(),
+      };
+      return webView as WebView;
+    },
+    [],
+  );
 
   useEffect(() => {
     function forwardMessage({ source, data }: MessageEvent<string>): void {

@@ -84,6 +84,9 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("NOT hidden"),
     )
+    # With the default of 100, the planner takes every rare word to be in 0.5% of the posts, and
+    # walks the whole feed for it instead of using the GIN index.
+    op.execute("ALTER TABLE posts ALTER COLUMN search_vector SET STATISTICS 1000")
     op.create_table(
         "reports",
         sa.Column("id", sa.Uuid(), nullable=False),

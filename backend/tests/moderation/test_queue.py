@@ -9,18 +9,11 @@ from tests.support.posts import (
     get_refusal,
     hide_post,
     list_post_titles,
+    list_queue,
+    resolve_reports,
     send_report,
     upload_image,
 )
-
-
-async def list_queue(admin):
-    return (await admin.client.get("/admin/reports")).json()["items"]
-
-
-async def resolve_reports(admin, target_type, target_id, action):
-    path = f"/admin/reports/{target_type}/{target_id}/resolve"
-    return await admin.client.post(path, json={"action": action})
 
 
 async def test_queue_shows_a_target_once_with_its_reasons(admin, user, create_user, category_id):

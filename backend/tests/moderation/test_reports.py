@@ -76,7 +76,7 @@ async def test_own_post_cannot_be_reported(user, post):
     assert get_refusal(await send_report(user, "post", post["id"])) == (422, "cannot_report_self")
 
 
-@pytest.mark.parametrize("target_type", ["user", "post", "comment"])
+@pytest.mark.parametrize("target_type", ["user", "room", "message", "post", "comment"])
 async def test_unknown_target_is_refused(user, target_type):
     response = await send_report(user, target_type, uuid4())
 

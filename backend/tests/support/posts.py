@@ -58,5 +58,14 @@ async def hide_post(create_user, post):
         (await send_report(await create_user(), "post", post["id"])).raise_for_status()
 
 
+async def list_queue(admin):
+    return (await admin.client.get("/admin/reports")).json()["items"]
+
+
+async def resolve_reports(admin, target_type, target_id, action):
+    path = f"/admin/reports/{target_type}/{target_id}/resolve"
+    return await admin.client.post(path, json={"action": action})
+
+
 def get_refusal(response):
     return response.status_code, response.json()["code"]

@@ -30,7 +30,7 @@ export function ImageViewer({ images, initialIndex, onClose }: ImageViewerProps)
 
   const renderImage = (image: ImageResponse, index: number): ReactElement => (
     <Image
-      alt={t('posts.images.name', { number: index + 1, total: images.length })}
+      accessibilityLabel={t('posts.images.name', { number: index + 1, total: images.length })}
       source={resolveApiUrl(image.url)}
       placeholder={{ uri: resolveApiUrl(image.thumbnailUrl) }}
       placeholderContentFit="contain"

@@ -44,7 +44,11 @@ export const PostCard = memo(function PostCard({ post }: { post: PostSummary }):
           <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.nickname}>
             {post.author.nickname}
           </Text>
-          <Text variant="caption" color="textSecondary">{`\u00A0· ${postTime}`}</Text>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            style={styles.time}
+          >{`\u00A0· ${postTime}`}</Text>
         </Row>
         <LikeButton post={post} />
         <Touchable
@@ -65,8 +69,9 @@ export const PostCard = memo(function PostCard({ post }: { post: PostSummary }):
 const styles = StyleSheet.create({
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
   footer: { paddingLeft: spacing.lg, paddingRight: spacing.sm, paddingVertical: spacing.xs },
-  byline: { marginLeft: spacing.sm },
+  byline: { marginLeft: spacing.sm, overflow: 'hidden' },
   nickname: { flexShrink: 1 },
+  time: { flexShrink: 0 },
   comments: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -39,7 +39,7 @@ export function PostGallery({ images }: { images: ImageResponse[] }): ReactEleme
               onPress={() => setViewedIndex(index)}
             >
               <Image
-                alt=""
+                accessibilityLabel=""
                 source={resolveApiUrl(isSingle ? image.url : image.thumbnailUrl)}
                 transition={durations.short}
                 style={styles.image}

@@ -21,7 +21,7 @@ export function ThumbnailRow({ urls }: { urls: string[] }): ReactElement {
         // Keyed by index, so that a recycled card reuses its image views.
         <View key={index} style={[styles.frame, { aspectRatio }]}>
           <Image
-            alt=""
+            accessibilityLabel=""
             source={resolveApiUrl(url)}
             recyclingKey={url}
             transition={durations.short}

@@ -12,10 +12,10 @@ export function createRichTextStyleSheet(
     html, body { background: ${colors.background}; }
     .ProseMirror {
       box-sizing: border-box;
-      padding: 4px 20px 24px;
+      padding: 10px 20px 24px;
       color: ${colors.text};
       caret-color: ${colors.accent};
-      font: ${BODY_FONT_SIZE * fontScale}px/1.6 -apple-system, system-ui, sans-serif;
+      font: ${BODY_FONT_SIZE * fontScale}px/1.6 -apple-system, Roboto, Arial, sans-serif;
       overflow-wrap: anywhere;
     }
     .ProseMirror p { margin: 0 0 0.7em; }

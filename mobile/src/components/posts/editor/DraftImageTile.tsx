@@ -31,7 +31,7 @@ export function DraftImageTile({
   return (
     <View style={styles.tile}>
       <Image
-        alt={upload ? t('posts.images.uploaded', { number }) : ''}
+        accessibilityLabel={upload ? t('posts.images.uploaded', { number }) : ''}
         source={upload ? resolveApiUrl(upload.thumbnailUrl) : localUri}
         placeholder={localUri && { uri: localUri }}
         placeholderContentFit="cover"

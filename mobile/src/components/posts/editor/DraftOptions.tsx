@@ -33,9 +33,9 @@ export function DraftOptions({
       <ChipRow>
         <Chip
           role="button"
+          icon="pricetag-outline"
           trailingIcon="chevron-down"
           label={category ? getCategoryName(category) : t('posts.category')}
-          isSelected={category !== undefined}
           onPress={() => setOpenSheet('category')}
         />
         <Chip
