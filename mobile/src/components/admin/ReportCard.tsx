@@ -37,12 +37,12 @@ export function ReportCard({ target, onAction }: ReportCardProps): ReactElement 
               ].join(' · ')}
             </Text>
           </Column>
-          {isHidden && (
-            <Tag tone="warning" icon="eye-off-outline" label={t('admin.reports.hidden')} />
-          )}
         </Row>
         <ReportedContent target={target} />
         <Row wrap gap="xs">
+          {isHidden && (
+            <Tag tone="warning" icon="eye-off-outline" label={t('admin.reports.hidden')} />
+          )}
           {target.reasons.map(({ reason, count }) => (
             <Tag
               key={reason}

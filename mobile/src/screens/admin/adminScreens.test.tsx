@@ -37,6 +37,7 @@ let app;
 async function renderList(element, path, items = []) {
   app = createTestApp();
   app.api.onGet(path).reply(200, { items, nextCursor: null });
+  app.api.onPost().reply(200, {}).onPut().reply(200, {});
   await app.render(element, { user: { role: 'admin' } });
 }
 
@@ -79,7 +80,7 @@ it("refuses an exam's last day before its first", async () => {
 
 it('keeps a typed quote when saving fails', async () => {
   await renderList(<AdminQuotesScreen />, '/admin/quotes');
-  app.api.onPost('/admin/quotes').networkError();
+  app.api.onPost().networkError();
   await pressButton('Add a quote');
   await typeInto('Quote in English', 'Begin.');
   await typeInto('Quote in Chinese', '开始吧。');
@@ -105,6 +106,23 @@ it("reads full-width digits as a category's position", async () => {
     position: 12,
     isActive: true,
   });
+});
+
+it('saves an uploaded photo in place of the built-in picture', async () => {
+  await renderList(<AdminWallpapersScreen />, '/admin/wallpapers');
+  jest
+    .spyOn(app.services.photoLibrary, 'pickImages')
+    .mockResolvedValue({ images: [{ uri: 'file:///photo.jpg' }], unreadableCount: 0 });
+  jest.spyOn(app.services.photoLibrary, 'getFormFile').mockResolvedValue(new Blob());
+  app.api.onPost().reply(201, { id: 'upload-1', thumbnailUrl: '/uploads/upload-1/thumbnail' });
+  await pressButton('Add a wallpaper');
+  await pressButton('Upload a photo');
+  await screen.findByRole('radio', { name: 'Dawn', checked: false });
+  app.api.resetHistory();
+
+  await pressButton('Save');
+
+  expect(await getSentBody('post')).toEqual({ kind: 'wake', uploadId: 'upload-1', isActive: true });
 });
 
 it('explains a wallpaper photo that cannot be read', async () => {
