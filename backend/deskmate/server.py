@@ -1,5 +1,6 @@
 """The production entry point, which `python -m deskmate.cli serve` runs."""
 
+import gc
 from typing import Any
 
 import uvicorn
@@ -26,7 +27,10 @@ UVICORN_OPTIONS: dict[str, Any] = {
 
 
 def create_production_app() -> FastAPI:
-    return create_app(Settings.load(), SmtpMailer(SmtpSettings.load()), SystemClock())
+    app = create_app(Settings.load(), SmtpMailer(SmtpSettings.load()), SystemClock())
+    # Excludes the start-up objects from garbage collection, whose pauses they would lengthen.
+    gc.freeze()
+    return app
 
 
 def run_server(*, host: str, worker_count: int) -> None:

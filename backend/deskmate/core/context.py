@@ -3,11 +3,12 @@
 import logging
 from collections.abc import AsyncIterator, Awaitable, Callable, Iterable, Mapping, Sequence
 from contextlib import asynccontextmanager
-from functools import partial
+from functools import cache, partial
 from typing import Any, TypeVar
 from uuid import UUID
 
 import socketio
+from pydantic import TypeAdapter
 from sqlalchemy import CursorResult, Executable
 from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -32,6 +33,17 @@ def get_user_room(user_id: UUID) -> str:
     return f"user:{user_id}"
 
 
+def convert_rows_to_dicts(result: CursorResult[*tuple[Any, ...]]) -> list[dict[str, Any]]:
+    """Key each row by its column labels. Pydantic reads a dict faster than a `RowMapping`."""
+    labels = tuple(result.keys())
+    return [dict(zip(labels, row, strict=True)) for row in result.all()]
+
+
+@cache
+def _get_list_adapter(schema: type) -> TypeAdapter[Any]:
+    return TypeAdapter(list[schema])  # type: ignore[valid-type]
+
+
 class Resources:
     """What one server process holds for its whole lifetime."""
 
@@ -49,15 +61,15 @@ class Resources:
         self.clock = clock
         self.socket_server = socket_server
         self.hooks = hooks
-        self.engine = create_database_engine(
-            settings.database_url, pool_size=settings.database_pool_size
+        create_engine = partial(create_database_engine, settings.database_url)
+        self.engine = create_engine(pool_size=settings.database_pool_size)
+        # Reads have their own pool, so writes that wait for a lock cannot starve them.
+        self.autocommit_engine = create_engine(
+            pool_size=settings.database_pool_size, autocommit=True
         )
-        self.autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
         # Counters commit apart from the request. They have their own pool, because requests that
         # each wait for a second connection from a shared pool would deadlock.
-        self.counter_engine = create_database_engine(
-            settings.database_url, pool_size=COUNTER_POOL_SIZE
-        ).execution_options(isolation_level="AUTOCOMMIT")
+        self.counter_engine = create_engine(pool_size=COUNTER_POOL_SIZE, autocommit=True)
 
     @asynccontextmanager
     async def open_context(self, *, autocommit: bool = False) -> AsyncIterator["Context"]:
@@ -73,8 +85,8 @@ class Resources:
         await context.run_commit_callbacks()
 
     async def close(self) -> None:
-        await self.engine.dispose()
-        await self.counter_engine.dispose()
+        for engine in (self.engine, self.autocommit_engine, self.counter_engine):
+            await engine.dispose()
 
 
 class Context:
@@ -107,9 +119,9 @@ class Context:
         self, schema: type[SchemaT], statement: Executable, parameters: Parameters | None = None
     ) -> list[SchemaT]:
         """Return each row as a `schema`, matching column labels to field names."""
-        result = await self.execute(statement, parameters)
-        labels = tuple(result.keys())
-        return [schema.model_validate(dict(zip(labels, row, strict=True))) for row in result.all()]
+        rows = convert_rows_to_dicts(await self.execute(statement, parameters))
+        items: list[SchemaT] = _get_list_adapter(schema).validate_python(rows)
+        return items
 
     async def fetch_first(
         self, schema: type[SchemaT], statement: Executable, parameters: Parameters | None = None

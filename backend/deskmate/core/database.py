@@ -4,6 +4,7 @@ from collections.abc import Iterable
 from enum import StrEnum
 from typing import Any
 
+from pydantic_core import from_json
 from sqlalchemy import URL, ColumnElement, Enum, Text, func, literal_column, make_url
 from sqlalchemy.dialects.postgresql import JSON
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
@@ -34,12 +35,17 @@ def build_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def create_database_engine(database_url: str, *, pool_size: int) -> AsyncEngine:
+def create_database_engine(
+    database_url: str, *, pool_size: int, autocommit: bool = False
+) -> AsyncEngine:
     return create_async_engine(
         build_driver_url(database_url),
         pool_size=pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
+        isolation_level="AUTOCOMMIT" if autocommit else "READ COMMITTED",
+        skip_autocommit_rollback=True,
+        json_deserializer=from_json,
         hide_parameters=True,
         # JIT compilation takes longer than any of this server's queries.
         connect_args={

@@ -12,7 +12,7 @@ from pydantic import Field, TypeAdapter
 from pydantic_core import from_json, to_json
 from sqlalchemy import BigInteger, Integer, Select, TypeDecorator, bindparam, tuple_
 
-from deskmate.core.context import Context, Parameters, SchemaT
+from deskmate.core.context import Context, Parameters, SchemaT, convert_rows_to_dicts
 from deskmate.core.errors import InvalidInputError
 from deskmate.core.schemas import NO_NUL_PATTERN, LocalDate, Schema, Timestamp
 
@@ -103,16 +103,14 @@ class Paginator(Generic[SchemaT]):
             statement = self._next_page_statement
             all_parameters |= self._decode_cursor(page.cursor)
 
-        result = await context.execute(statement, all_parameters)
-        labels = tuple(result.keys())
-        rows = result.all()
-        items = [dict(zip(labels, row, strict=True)) for row in rows[: page.limit]]
+        rows = convert_rows_to_dicts(await context.execute(statement, all_parameters))
         next_cursor = self._encode_cursor(rows[page.limit - 1]) if len(rows) > page.limit else None
         page_type: type[Page[SchemaT]] = Page[self._schema]  # type: ignore[name-defined]
-        return page_type.model_validate({"items": items, "next_cursor": next_cursor})
+        return page_type.model_validate({"items": rows[: page.limit], "next_cursor": next_cursor})
 
-    def _encode_cursor(self, row: Sequence[Any]) -> str:
-        return urlsafe_b64encode(to_json(row[-len(self._cursor_adapters) :])).decode()
+    def _encode_cursor(self, row: dict[str, Any]) -> str:
+        values = [row[f"sort_key_{index}"] for index in range(len(self._cursor_adapters))]
+        return urlsafe_b64encode(to_json(values)).decode()
 
     def _decode_cursor(self, cursor: str) -> dict[str, Any]:
         try:

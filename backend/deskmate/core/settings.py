@@ -32,7 +32,7 @@ class DatabaseSettings(EnvironmentSettings):
     """What migrations need."""
 
     database_url: str = Field(pattern=r"^postgres(ql)?(\+psycopg)?://", repr=False)
-    database_pool_size: int = Field(default=10, ge=1)
+    database_pool_size: int = Field(default=8, ge=1)
 
 
 class Settings(DatabaseSettings):
