@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { launchOptions, PHONE_VIEWPORT } from './e2e/support/browser';
+import { launchOptions, PHONE_VIEWPORT, TIME_ZONE } from './e2e/support/browser';
 
 export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
@@ -14,7 +14,7 @@ export default defineConfig({
     launchOptions,
     viewport: PHONE_VIEWPORT,
     locale: 'en-GB',
-    timezoneId: 'Asia/Shanghai',
+    timezoneId: TIME_ZONE,
     reducedMotion: 'reduce',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',

@@ -1,6 +1,7 @@
 import type { LaunchOptions } from '@playwright/test';
 import which from 'which';
 
+export const TIME_ZONE = 'Asia/Shanghai';
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 export const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
 

@@ -15,6 +15,8 @@ import {
   ROOT_DIRECTORY,
 } from '../../dev/launcher/paths';
 
+import { TIME_ZONE } from './browser';
+
 type StopFunction = () => Promise<unknown>;
 
 const HOST = '127.0.0.1';
@@ -50,6 +52,7 @@ async function startServer(): Promise<StopFunction> {
       env: {
         ...process.env,
         API_PORT: String(port),
+        TZ: TIME_ZONE,
         UPLOAD_DIRECTORY: path.join(ROOT_DIRECTORY, 'test-results/uploads'),
       },
       stdio: ['ignore', logFile, logFile],
