@@ -1,4 +1,5 @@
-import { getVideoStats } from '../rooms/mediaProbes';
+import { FRECKLED_CHEEK } from '../rooms/fakeCamera';
+import { getVideoStats, measureRegion } from '../rooms/mediaProbes';
 import {
   closeSheet,
   createMeiJunAndKai,
@@ -121,7 +122,10 @@ test('study room', async ({ openPreview, joinRoom, joinBySocket }) => {
 
   const page = await openPreview(room, mei);
   await page.getByRole('switch').click();
-  await expect(page.getByText('Starting your camera')).toBeHidden();
+  await page.frameLocator('iframe').locator('canvas').waitFor({ state: 'attached' });
+  await expect
+    .poll(async () => (await measureRegion(page, mei, FRECKLED_CHEEK)).mean)
+    .toBeGreaterThan(0);
   await captureScreen(page, 'room-preview');
   await page.getByRole('switch').click();
 

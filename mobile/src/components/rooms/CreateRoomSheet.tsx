@@ -15,19 +15,17 @@ import {
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useCatalogueExams } from '../../hooks/exams/useCatalogueExams';
 import { useExamName } from '../../hooks/exams/useExamName';
-import { getErrorMessage } from '../../services/api/errors';
 import type { RoomSummary } from '../../services/api/generated';
 import { createRoomMutation } from '../../services/api/generated/@tanstack/react-query.gen';
 import { createTextSchema } from '../../services/forms/textSchema';
 import {
-  Button,
   Column,
-  FieldError,
   FormTextField,
   ListRow,
   OptionSheet,
   Sheet,
   Stepper,
+  SubmitButton,
   SwitchRow,
 } from '../ui';
 
@@ -79,14 +77,11 @@ export function CreateRoomSheet({
         isDirty={formState.isDirty}
         onClose={onClose}
         footer={
-          <>
-            <FieldError message={creation.error ? getErrorMessage(creation.error) : undefined} />
-            <Button
-              label={t('rooms.create.submit')}
-              isLoading={creation.isPending}
-              onPress={handleSubmit((body) => creation.mutate({ body }))}
-            />
-          </>
+          <SubmitButton
+            label={t('rooms.create.submit')}
+            mutation={creation}
+            onPress={handleSubmit((body) => creation.mutate({ body }))}
+          />
         }
       >
         <FormTextField

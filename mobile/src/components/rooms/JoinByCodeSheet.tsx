@@ -6,8 +6,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { ROOM_CODE_LENGTH } from '../../domain/rooms/roomRules';
-import { extractDigits } from '../../domain/text/textInput';
+import { extractJoinCode, JOIN_CODE_LENGTH } from '../../domain/coStudy/joinCode';
 import { getErrorMessage } from '../../services/api/errors';
 import type { RoomSummary } from '../../services/api/generated';
 import { findRoomByCodeMutation } from '../../services/api/generated/@tanstack/react-query.gen';
@@ -21,8 +20,8 @@ interface JoinByCodeSheetProps {
 const codeSchema = z.object({
   code: z
     .string()
-    .overwrite(extractDigits)
-    .length(ROOM_CODE_LENGTH, { error: () => translate('rooms.code.invalid') }),
+    .overwrite(extractJoinCode)
+    .length(JOIN_CODE_LENGTH, { error: () => translate('rooms.code.invalid') }),
 });
 
 export function JoinByCodeSheet({ onFound, onClose }: JoinByCodeSheetProps): ReactElement {

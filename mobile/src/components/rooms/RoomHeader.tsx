@@ -28,7 +28,7 @@ export function RoomHeader({ room, isHost }: RoomHeaderProps): ReactElement {
           <Text variant="caption" color="textSecondary" numberOfLines={1} style={{ flexShrink: 1 }}>
             {room.topic}
           </Text>
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" style={{ flexShrink: 0 }}>
             {t('rooms.headcount', { memberCount: room.members.length, capacity: room.capacity })}
           </Text>
         </Row>

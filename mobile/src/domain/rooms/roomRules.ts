@@ -3,7 +3,7 @@ export const DEFAULT_CAPACITY = 8;
 export const MAX_TITLE_LENGTH = 40;
 export const MAX_TOPIC_LENGTH = 30;
 export const MAX_MESSAGE_LENGTH = 500;
-export const ROOM_CODE_LENGTH = 6;
+export const ROOM_POLL_INTERVAL_MS = 5000;
 
 /** A child's new room defaults to private, and their camera starts off. */
 export function isChildIdentity(identity: string | null): boolean {

@@ -6,17 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { BeautyControls } from '../../components/rooms/BeautyControls';
 import { CameraPreview } from '../../components/rooms/CameraPreview';
 import { PermissionBanner } from '../../components/rooms/PermissionBanner';
-import {
-  AvatarStack,
-  Banner,
-  Button,
-  DarkThemeScope,
-  ListCard,
-  Row,
-  Screen,
-  StackHeader,
-  Text,
-} from '../../components/ui';
+import { RoomHeadcount } from '../../components/rooms/RoomHeadcount';
+import { Banner, Button, DarkThemeScope, ListCard, Screen, StackHeader } from '../../components/ui';
 import { isChildIdentity } from '../../domain/rooms/roomRules';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useCapture } from '../../hooks/rooms/useCapture';
@@ -74,8 +65,6 @@ export function RoomPreviewScreen({ route }: RoomPreviewScreenProps): ReactEleme
     });
   }
 
-  const otherMemberCount = room.memberCount - (room.isMember ? 1 : 0);
-  const otherMembers = room.memberPreviews.filter(({ id }) => id !== user.id);
   return (
     <DarkThemeScope>
       <Screen
@@ -97,14 +86,7 @@ export function RoomPreviewScreen({ route }: RoomPreviewScreenProps): ReactEleme
         <ListCard>
           <BeautyControls />
         </ListCard>
-        <Row gap="sm" justify="center">
-          {otherMembers.length > 0 && <AvatarStack users={otherMembers} size={24} />}
-          <Text variant="caption" color="textSecondary" style={{ flexShrink: 1 }}>
-            {otherMemberCount > 0
-              ? t('rooms.preview.memberCount', { count: otherMemberCount })
-              : t('rooms.preview.noMembers')}
-          </Text>
-        </Row>
+        <RoomHeadcount initialRoom={room} />
       </Screen>
     </DarkThemeScope>
   );

@@ -16,6 +16,7 @@ import {
   Screen,
   TabHeader,
 } from '../../components/ui';
+import { ROOM_POLL_INTERVAL_MS } from '../../domain/rooms/roomRules';
 import { useExamName } from '../../hooks/exams/useExamName';
 import { useIsScreenVisible } from '../../hooks/rooms/useIsScreenVisible';
 import type { RoomFilter, RoomSummary } from '../../services/api/generated';
@@ -25,7 +26,6 @@ import { KEYSET_PAGING } from '../../services/api/pagination';
 type RoomsScreenProps = StaticScreenProps<{ examId?: string } | undefined>;
 
 const FILTERS: RoomFilter[] = ['all', 'myExams', 'partners', 'notFull'];
-const REFETCH_INTERVAL_MS = 5000;
 
 export function RoomsScreen({ route }: RoomsScreenProps): ReactElement {
   const { t } = useTranslation();
@@ -38,7 +38,7 @@ export function RoomsScreen({ route }: RoomsScreenProps): ReactElement {
     ...listRoomsInfiniteOptions({ query: examId ? { examId } : { filter } }),
     ...KEYSET_PAGING,
     subscribed: useIsScreenVisible(),
-    refetchInterval: REFETCH_INTERVAL_MS,
+    refetchInterval: ROOM_POLL_INTERVAL_MS,
   });
 
   function selectFilter(nextFilter: RoomFilter): void {
