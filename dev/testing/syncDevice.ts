@@ -85,7 +85,7 @@ export function createSyncDevice(server: StandInSyncServer): SyncDevice {
       todos: await device.localData.store.query('SELECT * FROM todos ORDER BY id'),
       sessions: await device.localData.store.query('SELECT * FROM sessions ORDER BY id'),
     }),
-    countPendingRows: () => device.localData.storage.runExclusive(countPendingRows),
+    countPendingRows: () => device.localData.storage.runShared(countPendingRows),
   };
   return device;
 }

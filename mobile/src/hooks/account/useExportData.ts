@@ -19,7 +19,7 @@ export function useExportData(): UseMutationResult<void, Error, ExportFormat> {
     async mutationFn(format) {
       await syncEngine.sync();
       // The server builds the export, so it would silently lack these rows.
-      if ((await storage.runExclusive(countPendingRows)) > 0) {
+      if ((await storage.runShared(countPendingRows)) > 0) {
         throw new ApiError('unsynced_changes', t('account.export.unsynced'));
       }
       await shareSheet.shareFile(await downloadExport(format, today));

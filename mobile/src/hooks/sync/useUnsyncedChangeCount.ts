@@ -9,7 +9,7 @@ export function useUnsyncedChangeCount(): number {
   const { data } = useLocalQuery({
     key: ['unsyncedChangeCount'],
     tables: TABLE_NAMES,
-    read: () => storage.runExclusive(countPendingRows),
+    read: () => storage.runShared(countPendingRows),
   });
   return data ?? 0;
 }

@@ -12,7 +12,7 @@ export type RowsByTable = { [Table in TableName]: RowByTable[Table][] };
 
 export const TABLE_NAMES: readonly TableName[] = ['todos', 'sessions'];
 
-const COLUMNS: { [Table in TableName]: (keyof RowByTable[Table])[] } = {
+const COLUMNS: { [Table in TableName]: (keyof RowByTable[Table] & string)[] } = {
   todos: [
     'id',
     'title',
@@ -63,18 +63,19 @@ export async function mergeRows<Table extends TableName>(
   if (rows.length === 0) {
     return;
   }
-  const columns: string[] = COLUMNS[table];
+  const columns: (keyof RowByTable[Table] & string)[] = COLUMNS[table];
   const assignments = columns
     .filter((column) => column !== 'id')
     .map((column) => `"${column}" = excluded."${column}"`);
-  // SQLite needs `WHERE true` to parse an upsert that follows a SELECT.
+  // Materialising parses each row's JSON once, instead of once per column. SQLite needs
+  // `WHERE true` to parse an upsert that follows a SELECT.
   await connection.runStatement(
-    `INSERT INTO ${table} (${columns.map((column) => `"${column}"`).join(', ')})
-     SELECT ${columns.map((column) => `value ->> '${column}'`).join(', ')}
-     FROM json_each(?) WHERE true
+    `WITH incoming AS MATERIALIZED (SELECT jsonb(value) AS fields FROM json_each(?))
+     INSERT INTO ${table} (${columns.map((column) => `"${column}"`).join(', ')})
+     SELECT ${columns.map((_, index) => `fields ->> ${index}`).join(', ')} FROM incoming WHERE true
      ON CONFLICT (id) DO UPDATE SET ${assignments.join(', ')}
      WHERE excluded.updatedAt >= ${table}.updatedAt`,
-    [JSON.stringify(rows)],
+    [JSON.stringify(rows.map((row) => columns.map((column) => row[column])))],
   );
 }
 

@@ -1,4 +1,4 @@
-import { Mutex } from 'async-mutex';
+import { Semaphore } from 'async-mutex';
 
 import { migrateDatabase } from '../database/migrations';
 import { mergeRows, TABLE_NAMES } from '../database/syncedTables';
@@ -10,10 +10,14 @@ export interface StorageHandles {
   outbox: Outbox;
 }
 
+type StorageTask<Result> = (handles: StorageHandles) => Promise<Result>;
+
 /** One account's database and outbox. They open on first use, and again after a failure to open. */
 export interface AccountStorage extends DatabaseReader {
-  /** Queues `task` behind every other one, because SQLite transactions here are not exclusive. */
-  runExclusive<Result>(task: (handles: StorageHandles) => Promise<Result>): Promise<Result>;
+  /** Runs `task`, which must only read, alongside other reads but never during a write. */
+  runShared<Result>(task: StorageTask<Result>): Promise<Result>;
+  /** Runs `task` alone, because SQLite transactions here are not exclusive. */
+  runExclusive<Result>(task: StorageTask<Result>): Promise<Result>;
   /** Allows use again after `close`. */
   reopen(): void;
   /** Waits for queued tasks. Later reads and writes are rejected. */
@@ -28,17 +32,32 @@ export interface AccountStorageOptions {
   outboxStorage: OutboxStorage;
 }
 
+const MAX_CONCURRENT_READS = 16;
+
+/**
+ * A downloaded page of rows changes index pages all over the file. Large pages, a cache that holds
+ * a long history (16 MB) and in-memory temporary tables keep the number of file operations low.
+ */
+const CONNECTION_PRAGMAS = `
+  PRAGMA page_size = 32768;
+  PRAGMA journal_mode = WAL;
+  PRAGMA cache_size = -16384;
+  PRAGMA temp_store = MEMORY;
+`;
+
 export function createAccountStorage(options: AccountStorageOptions): AccountStorage {
   const { userId, database, outboxStorage } = options;
   const databaseName = `${userId}.db`;
-  const mutex = new Mutex();
-  let openHandles: StorageHandles | null = null;
+  // A readers-writer lock: a read takes one permit, and a write takes them all.
+  const semaphore = new Semaphore(MAX_CONCURRENT_READS);
+  let opening: Promise<StorageHandles> | null = null;
   let isClosed = false;
 
   async function openStorage(): Promise<StorageHandles> {
     const outbox = await loadOutbox(outboxStorage, userId);
     const connection = await database.open(databaseName);
     try {
+      await connection.runScript(CONNECTION_PRAGMAS);
       await migrateDatabase(connection);
     } catch (error) {
       await connection.close();
@@ -52,45 +71,51 @@ export function createAccountStorage(options: AccountStorageOptions): AccountSto
     return { connection, outbox };
   }
 
-  const runExclusive: AccountStorage['runExclusive'] = async (task) => {
+  function getHandles(): Promise<StorageHandles> {
+    opening ??= openStorage().catch((error: unknown) => {
+      opening = null;
+      throw error;
+    });
+    return opening;
+  }
+
+  async function runTask<Result>(task: StorageTask<Result>, permitCount: number): Promise<Result> {
     if (isClosed) {
       throw new Error(`The storage of user ${userId} is closed`);
     }
-    return mutex.runExclusive(async () => {
-      openHandles ??= await openStorage();
-      return task(openHandles);
-    });
-  };
+    return semaphore.runExclusive(async () => task(await getHandles()), permitCount);
+  }
 
   async function closeConnection(): Promise<void> {
-    const connection = openHandles?.connection;
-    openHandles = null;
-    await connection?.close();
+    const handles = await opening;
+    opening = null;
+    await handles?.connection.close();
+  }
+
+  async function eraseStorage(): Promise<void> {
+    // Opening first makes the deletion succeed when the database does not exist yet.
+    const { outbox } = await getHandles();
+    for (const table of TABLE_NAMES) {
+      const ids = outbox.listRows(table).map((row) => row.id);
+      await outbox.removeRows(table, ids);
+    }
+    await closeConnection();
+    await database.delete(databaseName);
+  }
+
+  function closeWith(task: () => Promise<void>): Promise<void> {
+    isClosed = true;
+    return semaphore.runExclusive(task, MAX_CONCURRENT_READS);
   }
 
   return {
-    runExclusive,
-    query: (sql, parameters) => runExclusive(({ connection }) => connection.query(sql, parameters)),
+    query: (sql, parameters) => runTask(({ connection }) => connection.query(sql, parameters), 1),
+    runShared: (task) => runTask(task, 1),
+    runExclusive: (task) => runTask(task, MAX_CONCURRENT_READS),
     reopen() {
       isClosed = false;
     },
-    close() {
-      isClosed = true;
-      return mutex.runExclusive(closeConnection);
-    },
-    erase() {
-      isClosed = true;
-      return mutex.runExclusive(async () => {
-        // Opening first makes the deletion succeed when the database does not exist yet.
-        openHandles ??= await openStorage();
-        const { outbox } = openHandles;
-        for (const table of TABLE_NAMES) {
-          const ids = outbox.listRows(table).map((row) => row.id);
-          await outbox.removeRows(table, ids);
-        }
-        await closeConnection();
-        await database.delete(databaseName);
-      });
-    },
+    close: () => closeWith(closeConnection),
+    erase: () => closeWith(eraseStorage),
   };
 }

@@ -4,6 +4,7 @@ import type { SyncResponse } from '../api/generated';
 import { TABLE_NAMES, type TableName } from '../database/syncedTables';
 import type { AccountStorage } from './accountStorage';
 import {
+  appendPage,
   applySyncReply,
   buildSyncRequest,
   listAllRows,
@@ -43,6 +44,8 @@ export interface SyncEngineOptions {
   onChange: (tables: readonly TableName[]) => void;
 }
 
+/** Most of a commit's cost is rewriting index pages, which several pages of rows can share. */
+const MAX_PAGES_PER_COMMIT = 5;
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
@@ -73,14 +76,28 @@ export function createSyncEngine({
     }
   }
 
-  /** Runs one request and reply, and returns whether rows are left in either direction. */
+  /** Stops at a page that fails, so that the earlier ones are stored before it is repeated. */
+  async function appendFollowingPages(firstReply: SyncResponse): Promise<SyncResponse> {
+    let reply = firstReply;
+    for (let pageCount = 1; pageCount < MAX_PAGES_PER_COMMIT; pageCount += 1) {
+      if (!reply.hasMore || !isStarted) break;
+      status.setState({ hasMorePages: true });
+      const request = { cursor: reply.cursor, todos: [], sessions: [] };
+      const page = await fetchReply(request).catch(() => null);
+      if (page?.epoch !== reply.epoch) break;
+      reply = appendPage(reply, page);
+    }
+    return reply;
+  }
+
+  /** Uploads one request, stores the reply, and returns whether rows are left in either direction. */
   async function exchangeRows(): Promise<boolean> {
-    const { request, isTruncated } = await storage.runExclusive(buildSyncRequest);
+    const { request, isTruncated } = await storage.runShared(buildSyncRequest);
     // After a sign-out, the API client may already hold another account's token.
     if (!isStarted) {
       return false;
     }
-    const reply = await fetchReply(request);
+    const reply = await appendFollowingPages(await fetchReply(request));
     const outcome = await storage.runExclusive((handles) =>
       applySyncReply(handles, request, reply),
     );

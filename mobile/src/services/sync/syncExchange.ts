@@ -62,6 +62,16 @@ export async function buildSyncRequest({
   return { request, isTruncated };
 }
 
+/** Joins a reply and the page that follows it. */
+export function appendPage(reply: SyncResponse, page: SyncResponse): SyncResponse {
+  return {
+    ...page,
+    todos: [...reply.todos, ...page.todos],
+    sessions: [...reply.sessions, ...page.sessions],
+    rejected: reply.rejected,
+  };
+}
+
 export function listAllRows({ todos, sessions }: RowsByTable): SyncedRow[] {
   return [...todos, ...sessions];
 }
@@ -91,13 +101,17 @@ export async function applySyncReply(
   request: FullSyncRequest,
   reply: SyncResponse,
 ): Promise<'applied' | 'restarted'> {
-  const { epoch } = await readSyncPosition(connection);
+  const { cursor, epoch } = await readSyncPosition(connection);
   if (epoch !== null && epoch !== reply.epoch) {
     await connection.runTransaction(async () => {
       await queueReuploads(connection);
       await writeSyncPosition(connection, { cursor: 0, epoch: reply.epoch });
     });
     return 'restarted';
+  }
+
+  if (epoch !== null && reply.cursor === cursor && listAllRows(request).length === 0) {
+    return 'applied';
   }
 
   const answeredIds = new Set(listAnsweredIds(request, reply));

@@ -2,8 +2,8 @@ import { createStandInSyncServer } from '../../../../dev/standIns/syncServer';
 import { buildSession, buildTodo } from '../../../../dev/testing/rows';
 import { createSyncDevice, type SyncDevice } from '../../../../dev/testing/syncDevice';
 
-/** Needs more than one new page, so that it cannot be written to a full database. */
-const LONG_NOTES = '复'.repeat(2000);
+/** Longer than a page, so that it cannot be written to a full database. */
+const LONG_NOTES = '复'.repeat(20_000);
 
 function setUp() {
   const server = createStandInSyncServer();
