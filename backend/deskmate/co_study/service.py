@@ -74,12 +74,12 @@ async def join_co_study(
         return await _add_member(context, caller, co_study_id=co_study_id)
 
     key = (request.co_study_id, caller.user.id)
-    link = await context.session.get(CoStudyInvitation, key) or await context.session.get(
-        CoStudyMember, key
-    )
-    if link is None:
+    member = await context.session.get(CoStudyMember, key)
+    invitation = await context.session.get(CoStudyInvitation, key)
+    admission = member or invitation
+    if admission is None:
         raise errors.CoStudyUnavailableError
-    return await _add_member(context, caller, co_study_id=link.co_study_id)
+    return await _add_member(context, caller, co_study_id=admission.co_study_id)
 
 
 async def _find_by_code(context: Context, *, code: str) -> UUID:

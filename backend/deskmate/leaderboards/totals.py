@@ -4,10 +4,10 @@ from bisect import bisect_left
 from collections import Counter
 from collections.abc import Iterable
 from datetime import date, datetime, timedelta
-from typing import NamedTuple
+from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Uuid, any_, bindparam, delete, or_, select, update
+from sqlalchemy import ColumnElement, Select, Uuid, any_, bindparam, delete, or_, select, update
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlmodel import col
 
@@ -60,7 +60,7 @@ async def update_totals(context: Context, signal: SessionsStored) -> None:
 
 async def _add_candidates(context: Context, signal: SessionsStored) -> None:
     session_ids = bindparam("session_ids", signal.session_ids, ARRAY(Uuid))
-    sessions = select(
+    sessions: Select[*tuple[Any, ...]] = select(
         col(FocusSession.user_id),
         col(FocusSession.id),
         col(FocusSession.revision),

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { PublicProfile } from '../../services/api/generated';
 import { useFormatters } from '../ui/useFormatters';
 
-/** Returns one line such as `High school · 14 h this week`. */
+/** Returns one line such as `High school · 14 h/week`. */
 export function useProfileSummary({ identity, weekMinutes }: PublicProfile): string {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();

@@ -3,9 +3,7 @@ import * as Location from 'expo-location';
 import type { Coordinates } from '../../domain/schools/coordinates';
 
 export type LocationResult =
-  | { status: 'found'; coordinates: Coordinates }
-  | { status: 'denied' }
-  | { status: 'unavailable' };
+  { status: 'found'; coordinates: Coordinates } | { status: 'denied' } | { status: 'unavailable' };
 
 export interface LocationProvider {
   /** Asks for permission if needed, so call it only in response to a tap. */
