@@ -12,11 +12,12 @@ from pydantic.alias_generators import to_camel
 from pydantic_core import to_json
 from sqlalchemy import (
     BigInteger,
-    Column,
+    ColumnElement,
     Integer,
+    Select,
+    Subquery,
     Text,
     Uuid,
-    any_,
     bindparam,
     cast,
     func,
@@ -43,11 +44,27 @@ class StoredRow(NamedTuple):
     json: str
 
 
+def select_rows_by_ids(model: type[SyncedTable]) -> Subquery:
+    """Select the rows of the `user_id` parameter whose id is in the `ids` parameter.
+
+    The lateral LIMIT forces one primary key lookup per id. With `id = ANY(ids)`, the planner
+    expects a typical user's few rows, and compares each row of a long history with every id.
+    """
+    table = inspect(model, raiseerr=True).local_table
+    ids = func.unnest(bindparam("ids", type_=ARRAY(Uuid))).table_valued("id").render_derived()
+    row = (
+        select(table)
+        .where(table.c.user_id == bindparam("user_id"), table.c.id == ids.c.id)
+        .limit(literal_column("1"))
+        .lateral()
+    )
+    return select(row).select_from(ids).join(row, true()).subquery()
+
+
 class RowStore(Generic[RowT]):
     """Reads and writes the table of `model`, whose rows the app sees as `schema`."""
 
     def __init__(self, model: type[SyncedTable], schema: type[RowT]) -> None:
-        self.schema = schema
         table = inspect(model, raiseerr=True).local_table
         field_names = list(schema.model_fields)
 
@@ -68,27 +85,19 @@ class RowStore(Generic[RowT]):
             where=insert_uploads.excluded.updated_at > table.c.updated_at,
         ).returning(table.c.id)
 
-        fields = (
-            select(*(_format_column(table.c[name]).label(to_camel(name)) for name in field_names))
-            .correlate(table)
-            .lateral()
-        )
-        select_rows = (
-            select(table.c.revision, cast(func.row_to_json(fields.table_valued()), Text))
-            .join_from(table, fields, true())
-            .where(table.c.user_id == bindparam("user_id"))
-        )
-        self._select_by_ids = select_rows.where(
-            table.c.id == any_(bindparam("ids", type_=ARRAY(Uuid)))
-        )
-        self._select_changes = (
-            select_rows.where(
+        self._select_by_ids = _select_json_rows(select_rows_by_ids(model), field_names)
+        changes = (
+            select(table)
+            .where(
+                table.c.user_id == bindparam("user_id"),
                 table.c.revision > bindparam("after_revision"),
                 table.c.revision <= bindparam("last_revision"),
             )
             .order_by(table.c.revision)
             .limit(bindparam("row_limit", type_=Integer))
+            .subquery()
         )
+        self._select_changes = _select_json_rows(changes, field_names).order_by(changes.c.revision)
 
     async def upsert_rows(
         self, context: Context, *, user_id: UUID, rows: Sequence[RowT], base_revision: int
@@ -129,7 +138,17 @@ class RowStore(Generic[RowT]):
         return [StoredRow(*row) for row in result.all()]
 
 
-def _format_column(column: Column[Any]) -> Any:
+def _select_json_rows(rows: Subquery, field_names: Sequence[str]) -> Select[int, str]:
+    fields = (
+        select(*(_format_column(rows.c[name]).label(to_camel(name)) for name in field_names))
+        .correlate(rows)
+        .lateral()
+    )
+    row_json = cast(func.row_to_json(fields.table_valued()), Text)
+    return select(rows.c.revision, row_json).join_from(rows, fields, true())
+
+
+def _format_column(column: ColumnElement[Any]) -> Any:
     return (
         func.to_char(column, _TIMESTAMP_FORMAT) if isinstance(column.type, UTCDateTime) else column
     )

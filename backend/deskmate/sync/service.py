@@ -4,8 +4,7 @@ from collections.abc import Iterable, Sequence
 from uuid import UUID
 
 from pydantic import ValidationError
-from sqlalchemy import Uuid, any_, bindparam, func, select, update
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import bindparam, func, select, update
 from sqlmodel import col
 
 from deskmate.auth.schemas import AuthenticatedUser
@@ -14,7 +13,7 @@ from deskmate.core.errors import UnauthorizedError, describe_validation_errors
 from deskmate.sync.events import SYNC_CHANGED
 from deskmate.sync.models import FocusSession
 from deskmate.sync.reply import SyncReply
-from deskmate.sync.row_store import SESSION_STORE, TODO_STORE, RowT
+from deskmate.sync.row_store import SESSION_STORE, TODO_STORE, RowT, select_rows_by_ids
 from deskmate.sync.schemas import (
     MAX_SYNC_ROWS,
     FocusSessionRow,
@@ -34,12 +33,7 @@ _LOCK_REVISION = (
     .with_for_update(key_share=True)
 )
 _UPDATE_REVISION = update(User).where(col(User.id) == bindparam("user_id"))
-_SELECT_SESSION_RANGE = select(
-    func.min(FocusSession.started_at), func.max(FocusSession.ended_at)
-).where(
-    col(FocusSession.user_id) == bindparam("user_id"),
-    col(FocusSession.id) == any_(bindparam("ids", type_=ARRAY(Uuid))),
-)
+_SELECT_LATEST_END = select(func.max(select_rows_by_ids(FocusSession).c.ended_at))
 
 
 async def sync_rows(context: Context, *, user: AuthenticatedUser, request: SyncRequest) -> bytes:
@@ -124,22 +118,16 @@ async def _store_sessions(
     if not sessions:
         return []
     result = await context.execute(
-        _SELECT_SESSION_RANGE, {"user_id": user_id, "ids": [row.id for row in sessions]}
+        _SELECT_LATEST_END, {"user_id": user_id, "ids": [row.id for row in sessions]}
     )
-    previous_times = [time for time in result.one() if time is not None]
+    latest_ended_at = max(row.ended_at for row in sessions)
+    latest_ended_at = max(latest_ended_at, result.scalar() or latest_ended_at)
 
     stored_ids = await SESSION_STORE.upsert_rows(
         context, user_id=user_id, rows=sessions, base_revision=base_revision
     )
     if stored_ids:
-        await context.publish(
-            SessionsStored(
-                user_id=user_id,
-                session_ids=stored_ids,
-                earliest_started_at=min([*previous_times, *(row.started_at for row in sessions)]),
-                latest_ended_at=max([*previous_times, *(row.ended_at for row in sessions)]),
-            )
-        )
+        await context.publish(SessionsStored(user_id, stored_ids, latest_ended_at))
     return stored_ids
 
 

@@ -8,10 +8,9 @@ from uuid import UUID
 class SessionsStored:
     """Sessions were added, edited or soft-deleted. Published under the user's row lock.
 
-    The time range covers both the previous and the new version of each session.
+    `latest_ended_at` covers both the previous and the new version of each session.
     """
 
     user_id: UUID
     session_ids: Sequence[UUID]
-    earliest_started_at: datetime
     latest_ended_at: datetime
