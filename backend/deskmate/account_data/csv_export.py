@@ -9,7 +9,7 @@ from functools import cache
 from uuid import UUID
 from zoneinfo import ZoneInfo, available_timezones
 
-from sqlalchemy import and_, bindparam, func, select
+from sqlalchemy import Executable, and_, bindparam, func, select
 from sqlmodel import col
 
 from deskmate.core.context import Context
@@ -21,7 +21,7 @@ BYTE_ORDER_MARK = "\ufeff"
 # Spreadsheets in East Asian locales also start a formula with the full-width forms.
 FORMULA_PREFIXES = tuple("=+-@\t\r\uff1d\uff0b\uff0d\uff20")
 
-_SELECT_SESSIONS = (
+_SELECT_SESSIONS: Executable = (
     select(
         col(FocusSession.local_date).label("Date"),
         func.coalesce(Todo.title, FocusSession.todo_title).label("To-do"),

@@ -37,6 +37,9 @@ export function TodoDetails({ todo, today, isDone }: TodoDetailsProps): ReactEle
     const { timingMode, targetMinutes, pomodoroTarget } = getTodoPreset(todo);
     if (timingMode === 'countdown') return t('todos.details.countdown', { targetMinutes });
     if (timingMode === 'countup') return t('todos.details.countup');
+    if (pomodorosCompleted > pomodoroTarget) {
+      return t('todos.details.pomodorosToday', { pomodorosCompleted });
+    }
     return pomodorosCompleted > 0
       ? t('todos.details.pomodoroProgress', { pomodorosCompleted, count: pomodoroTarget })
       : t('todos.details.pomodoros', { count: pomodoroTarget });

@@ -44,8 +44,9 @@ export function getTodoPreset(todo: Todo): TimerPreset {
   };
 }
 
-/** A to-do with the sums of its sessions. For a repeating to-do, only today's sessions count. */
 export interface TodoWithProgress extends Todo {
+  /** In today's sessions. */
   pomodorosCompleted: number;
+  /** In all its sessions, or for a repeating to-do, in today's. */
   creditedSeconds: number;
 }

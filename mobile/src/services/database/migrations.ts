@@ -42,7 +42,9 @@ export const MIGRATIONS: readonly string[] = [
     updatedAt TEXT NOT NULL,
     deletedAt TEXT
   );
-  CREATE INDEX sessionsByDate ON sessions (localDate, startedAt);
+  -- Both indexes cover the sums that use them, so those never read the table.
+  CREATE INDEX sessionsByDate ON sessions
+    (localDate, startedAt, endedAt, deletedAt, todoId, state, focusSeconds, pomodorosCompleted);
   CREATE INDEX sessionsByTodo
     ON sessions (todoId, deletedAt, localDate, state, focusSeconds, pomodorosCompleted);
 

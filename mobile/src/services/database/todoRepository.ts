@@ -17,13 +17,12 @@ const IS_IN_TODAY_GROUP = `status = 'open' AND completedDate IS NOT ?1 AND ifnul
 
 /** Adds the progress columns to the rows of `selectTodos`, where ?1 is today's date. */
 function buildProgressQuery(selectTodos: string): string {
-  const sumSessions = (expression: string): string =>
-    `(SELECT total(${expression}) FROM sessions
-      WHERE todoId = todo.id AND deletedAt IS NULL AND (todo.repeat IS NULL OR localDate = ?1))`;
+  const todoSessions = 'sessions WHERE todoId = todo.id AND deletedAt IS NULL';
   return `
     SELECT *,
-      ${sumSessions('pomodorosCompleted')} AS pomodorosCompleted,
-      ${sumSessions(CREDITED_SECONDS_SQL)} AS creditedSeconds
+      (SELECT total(pomodorosCompleted) FROM ${todoSessions} AND localDate = ?1) AS pomodorosCompleted,
+      (SELECT total(${CREDITED_SECONDS_SQL}) FROM ${todoSessions}
+        AND (todo.repeat IS NULL OR localDate = ?1)) AS creditedSeconds
     FROM (${selectTodos}) AS todo ORDER BY "order", id`;
 }
 
