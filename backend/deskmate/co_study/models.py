@@ -24,7 +24,7 @@ class CoStudyMemberStatus(StrEnum):
 
 
 class CoStudy(Table, table=True):
-    """Every change to a co-study, its members or its invitations locks this row first."""
+    """Every change to a co-study or its members locks this row first."""
 
     __tablename__ = "co_studies"
     __table_args__ = (
