@@ -189,7 +189,7 @@ async def connect_socket(server_url, resources):
     yield connect
 
     # The disconnect hooks must finish before the next test deletes their rows.
-    socket_ids = [item.client.get_sid() for item in socket_clients if item.client.connected]
+    socket_ids = [item.socket_id for item in socket_clients]
 
     async def are_disconnects_handled():
         async with resources.open_context() as context:

@@ -20,6 +20,7 @@ from deskmate.core.schemas import Schema
 from deskmate.core.settings import Settings
 from deskmate.realtime.connections import add_connection, remove_connection
 from deskmate.realtime.events import ClientEvent, SocketCaller
+from deskmate.realtime.redis_manager import RecoveringRedisManager
 
 MAX_SOCKET_MESSAGE_BYTES = 256 * 1024
 PING_INTERVAL_SECONDS = 10
@@ -29,9 +30,7 @@ PING_TIMEOUT_SECONDS = 10
 def create_socket_server(settings: Settings) -> socketio.AsyncServer:
     return socketio.AsyncServer(
         async_mode="asgi",
-        client_manager=socketio.AsyncRedisManager(settings.redis_url)
-        if settings.redis_url
-        else None,
+        client_manager=RecoveringRedisManager(settings.redis_url) if settings.redis_url else None,
         # WebSocket only, so that several workers need no sticky sessions.
         transports=["websocket"],
         # Android sends an Origin header. The token authenticates, not the origin.

@@ -15,6 +15,7 @@ class SocketClient:
         self.client = socketio.AsyncClient(
             reconnection=False, handle_sigint=False, http_session=self._http_session
         )
+        self.socket_id = None
         self._queues = defaultdict(asyncio.Queue)
         self.client.on("*", self._enqueue)
         self.client.on("disconnect", lambda reason: self._enqueue("disconnect", reason))
@@ -30,6 +31,7 @@ class SocketClient:
             transports=["websocket"],
             wait_timeout=TIMEOUT_SECONDS,
         )
+        self.socket_id = self.client.get_sid()
 
     async def call(self, event, payload=None):
         """Send an event and return its acknowledgement, `{ok, data}` or `{ok, error}`."""
