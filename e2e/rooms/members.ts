@@ -71,6 +71,7 @@ export const test = appTest.extend<RoomFixtures>({
       return { user, page };
     }),
 
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern
   joinBySocket: async ({}, use) => {
     const sockets: Socket[] = [];
     await use(async (room, user) => {

@@ -1,3 +1,4 @@
+import { toLimitedRange } from './colorRange';
 import { createFrameRenderer, loadCanvasKit, type FrameRenderer } from './frameRenderer';
 import { createVideoElement } from './mediaElements';
 
@@ -46,12 +47,12 @@ export async function startBeautyFilter(
     throw error;
   }
 
-  const [outputTrack] = canvas.captureStream().getVideoTracks() as [MediaStreamTrack];
+  const [canvasTrack] = canvas.captureStream().getVideoTracks() as [MediaStreamTrack];
   const filter: BeautyFilter = {
-    outputTrack,
+    outputTrack: toLimitedRange(canvasTrack),
     strength,
     stop() {
-      outputTrack.stop();
+      canvasTrack.stop();
       releaseResources();
     },
   };
