@@ -59,13 +59,13 @@ async function moderateJun(host: Member, action: string) {
 }
 
 /** Makes the member's app ignore moderation, so that only the media server can enforce it. */
-function ignoreRoomCommands({ page }: Member) {
+function ignoreAppCommands({ page }: Member) {
   return page.locator('iframe[name=room-page]').evaluate((iframe: HTMLIFrameElement) => {
     iframe.contentWindow!.postMessage = () => {};
   });
 }
 
-/** Resolves once "Reconnecting" has appeared and gone again, however briefly it was shown. */
+/** Returns a function that waits until "Reconnecting" has appeared, however briefly, and gone. */
 async function watchReconnection(page: Page) {
   const watcher = await page.evaluateHandle(() => {
     const result = { wasShown: false };
@@ -135,7 +135,7 @@ test("room video: a host's mute stops audio at the media server", async ({
     sumStats(jun.page, { type: 'outbound-rtp', kind: 'audio' }, 'packetsSent');
   await getButton(jun.page, 'Turn microphone on').click();
   await expectIncrease(countReceived, 10);
-  await ignoreRoomCommands(jun);
+  await ignoreAppCommands(jun);
 
   await moderateJun(host, 'Mute');
 

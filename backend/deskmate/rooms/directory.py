@@ -89,7 +89,7 @@ async def list_rooms(
     exam_id: UUID | None,
     page: PageRequest,
 ) -> Page[RoomSummary]:
-    """List the open rooms, newest first. `exam_id` takes the place of `room_filter`."""
+    """List the open rooms, newest first. `exam_id` overrides `room_filter`."""
     own_exam_ids = [*viewer.target_exam_ids, *filter(None, [viewer.pinned_exam_id])]
     paginator = _ROOM_PAGINATORS[RoomFilter.MY_EXAMS if exam_id else room_filter]
     parameters = {"viewer_id": viewer.id, "exam_ids": [exam_id] if exam_id else own_exam_ids}

@@ -44,7 +44,7 @@ ROOM_CREATION_LIMIT = RateLimit("room_creation", 30, timedelta(hours=1), TooMany
 
 
 async def create_room(context: Context, *, host: AuthenticatedUser, request: RoomCreate) -> UUID:
-    """Create a room. Its host starts as a disconnected member, which holds their place."""
+    """Create a room. Its host starts as a disconnected member, which reserves capacity."""
     if request.exam_id is not None:
         await require_catalogue_exams(context, exam_ids=[request.exam_id])
     await ROOM_CREATION_LIMIT.consume(context.resources, host.id)

@@ -42,7 +42,7 @@ export function RoomPreviewScreen({ route }: RoomPreviewScreenProps): ReactEleme
   });
   const holdsMembership = isNew || joining.isPending;
 
-  // Going back gives up a place that was taken, or is being taken, for the user.
+  // Going back ends a membership that the creation, or a pending join, has started.
   useEffect(
     () =>
       navigation.addListener('beforeRemove', ({ data }) => {
