@@ -1,6 +1,6 @@
 """What the Admin Console lists: reported targets and suspended users."""
 
-from sqlalchemy import and_, exists, func, literal_column, select, tuple_
+from sqlalchemy import String, and_, exists, func, literal_column, select, tuple_
 from sqlalchemy.dialects.postgresql import JSON
 from sqlalchemy.orm import aliased
 from sqlmodel import col
@@ -18,7 +18,7 @@ from deskmate.users.queries import select_user_summary
 MAX_DETAILS_COUNT = 10
 
 # A constant, not a parameter, so that PostgreSQL can use the partial indexes.
-_OPEN = literal_column("'open'")
+_OPEN = literal_column("'open'", String)
 
 _sibling = aliased(Report)
 _is_open_sibling = and_(

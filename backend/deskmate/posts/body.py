@@ -9,7 +9,7 @@ import nh3
 from deskmate.posts.errors import BodyTooComplexError, BodyTooLongError
 
 MAX_TEXT_LENGTH = 50_000
-MAX_HTML_LENGTH = 200_000
+MAX_HTML_LENGTH = 400_000
 MAX_TAG_COUNT = 10_000
 MAX_NESTING_DEPTH = 24
 
@@ -25,11 +25,10 @@ _cleaner = nh3.Cleaner(
     link_rel=None,
 )
 
-# An HTML parser copies each unclosed formatting element into every later paragraph, but at most
-# three that have equal attributes. Dropping the attributes first keeps its memory use linear.
 _FORMATTING_START_TAG = re.compile(
-    r"<(b|big|code|em|font|i|nobr|s|small|strike|strong|tt|u)[\s/][^>]*>?", re.IGNORECASE
+    r"<(a|b|big|code|em|font|i|nobr|s|small|strike|strong|tt|u)[\s/][^>]*>?", re.IGNORECASE
 )
+_HREF_ATTRIBUTE = re.compile(r"""\shref=(["'])[^<>]{0,2000}?\1""", re.IGNORECASE)
 
 
 @dataclass(frozen=True)
@@ -65,11 +64,23 @@ class _TextExtractor(HTMLParser):
         self.text_length += len(data)
 
 
+def _shorten_start_tag(match: re.Match[str]) -> str:
+    """Drop every attribute of a formatting element, except a link's address.
+
+    An HTML parser copies an unclosed formatting element into each later paragraph, but at most
+    three that have equal attributes. Without this step its memory use can be quadratic.
+    """
+    href = _HREF_ATTRIBUTE.search(match[0]) if match[1].lower() == "a" else None
+    return f"<{match[1]}{href[0] if href else ''}>"
+
+
 def sanitize_body(raw_html: str) -> PostBody:
     """Reduce `raw_html` to the allow list. The length limit counts its text, not its markup."""
     if raw_html.count("<") > MAX_TAG_COUNT:
         raise BodyTooComplexError
-    html = _cleaner.clean(_FORMATTING_START_TAG.sub(r"<\1>", raw_html.strip()))
+    html = _cleaner.clean(_FORMATTING_START_TAG.sub(_shorten_start_tag, raw_html.strip()))
+    if len(html) > MAX_HTML_LENGTH:
+        raise BodyTooComplexError
 
     extractor = _TextExtractor()
     extractor.feed(html)

@@ -33,7 +33,7 @@ class BodyTooLongError(InvalidInputError):
 
 class BodyTooComplexError(InvalidInputError):
     code = "body_too_complex"
-    message = "A post can have at most 10,000 formatting tags, nested 24 deep"
+    message = "Formatting can take at most 10,000 tags, 24 levels and 400,000 characters"
 
 
 class TreesRequiredError(InvalidInputError):

@@ -66,7 +66,7 @@ async def delete_post(context: Context, *, post_id: UUID) -> None:
     await release_uploads(context, upload_ids=upload_ids)
 
 
-def build_text_columns(*, title: str, raw_html: str) -> dict[str, str]:
+def build_text_columns(*, title: str, raw_html: str) -> dict[str, Any]:
     """Return the columns of `Post` that are derived from its title and body."""
     body = sanitize_body(raw_html)
     is_truncated = len(body.plain_text) > EXCERPT_LENGTH

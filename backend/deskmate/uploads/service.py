@@ -21,8 +21,8 @@ logger = logging.getLogger(__name__)
 
 UPLOAD_RATE_LIMIT = RateLimit("uploads", 300, timedelta(hours=1), UploadLimitError)
 
-# Bounds a worker's memory: a decoded 50-megapixel image takes 200 MB.
-_image_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="image")
+# One image at a time bounds a worker's memory: each copy of 50 megapixels takes 200 MB.
+_image_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="image")
 
 
 async def store_image(resources: Resources, *, owner_id: UUID, file: BinaryIO) -> ImageResponse:

@@ -80,6 +80,15 @@ def test_copies_unclosed_formatting_at_most_three_times_into_the_next_paragraph(
     assert html.endswith("<p><b><b><b>z</b></b></b></p>")
 
 
+def test_drops_a_link_address_of_over_2000_characters():
+    assert sanitize_body(f'<a href="https://example.com/{"a" * 2000}">Hi</a>').html == "<a>Hi</a>"
+
+
+def test_rejects_an_unclosed_link_that_multiplies_past_400000_characters():
+    with pytest.raises(BodyTooComplexError):
+        sanitize_body(f'<p><a href="https://example.com/{"a" * 1900}">' + "<p>x" * 300)
+
+
 HTML_FRAGMENTS = st.sampled_from(
     [
         *("<script>", "</script>", "<svg>", "<math>", "<style>", "<!--", "-->", "<p", "<a", "<img"),

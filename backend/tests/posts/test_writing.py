@@ -119,3 +119,12 @@ async def test_delete_post_is_refused_to_others(other_user, post):
     response = await other_user.client.delete(f"/posts/{post['id']}")
 
     assert get_refusal(response) == (403, "not_author")
+
+
+async def test_retry_keeps_the_images(user, category_id):
+    image = await upload_image(user)
+    post = await create_post(user, category_id, imageIds=[image["id"]])
+
+    repeated_post = await create_post(user, category_id, id=post["id"], imageIds=[image["id"]])
+
+    assert repeated_post == post

@@ -9,7 +9,9 @@ import { usePalette } from '../../styles/theme';
 import { FONT_FAMILY, spacing } from '../../styles/tokens';
 import { ConfirmDialog } from '../ui';
 
-const SYSTEM_FONTS = [FONT_FAMILY];
+// The bundled font has no italic face, and iOS does not synthesise one.
+const ITALIC_FONT_FAMILY = 'System';
+const SYSTEM_FONTS = [FONT_FAMILY, ITALIC_FONT_FAMILY];
 const TEXT_PROPS = { selectable: true, maxFontSizeMultiplier: 1.6 };
 
 function createTagStyles(palette: Palette): Record<string, MixedStyleDeclaration> {
@@ -28,6 +30,8 @@ function createTagStyles(palette: Palette): Record<string, MixedStyleDeclaration
     h1: heading,
     h2: heading,
     h3: { ...heading, fontSize: 17 },
+    em: { fontFamily: ITALIC_FONT_FAMILY },
+    i: { fontFamily: ITALIC_FONT_FAMILY },
     ul: list,
     ol: list,
     li: { paddingLeft: spacing.xs, marginBottom: -spacing.sm },

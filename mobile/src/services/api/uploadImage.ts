@@ -1,5 +1,4 @@
-import { http } from './client';
-import type { ImageResponse } from './generated';
+import { createUpload, type ImageResponse } from './generated';
 
 const UPLOAD_TIMEOUT_MS = 120_000;
 
@@ -9,17 +8,17 @@ interface UploadOptions {
   signal?: AbortSignal;
 }
 
-/**
- * Uploads a file from `PhotoLibrary.getFormFile`. The generated `createUpload` is not used, since
- * its serializer turns React Native's file descriptor into a string.
- */
+/** Uploads a file from `PhotoLibrary.getFormFile`. */
 export async function uploadImage(
   file: Blob,
   { onProgress, signal }: UploadOptions = {},
 ): Promise<ImageResponse> {
   const form = new FormData();
   form.append('file', file);
-  const response = await http.post<ImageResponse>('/uploads', form, {
+  const response = await createUpload({
+    body: { file },
+    // The generated serializer would turn React Native's file descriptor into a string.
+    bodySerializer: () => form,
     headers: { 'Content-Type': 'multipart/form-data' },
     timeout: UPLOAD_TIMEOUT_MS,
     signal,
