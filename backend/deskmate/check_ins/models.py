@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import Index, UniqueConstraint, text
+from sqlalchemy import Index, UniqueConstraint
 from sqlmodel import Field
 
 from deskmate.check_ins.windows import CheckInKind
@@ -12,7 +12,8 @@ class CheckIn(Table, table=True):
     __tablename__ = "check_ins"
     __table_args__ = (
         UniqueConstraint("user_id", "local_date", "kind"),
-        Index("ix_check_ins_ranking", "local_date", "kind", "day_second", "user_id"),
+        # Without `user_id` PostgreSQL deduplicates equal entries, which makes counting faster.
+        Index("ix_check_ins_ranking", "local_date", "kind", "day_second"),
     )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
@@ -41,9 +42,7 @@ class CheckInStreak(Table, table=True):
     """A user's latest streak, derived from their check-ins so that the ranking can use an index."""
 
     __tablename__ = "check_in_streaks"
-    __table_args__ = (
-        Index("ix_check_in_streaks_ranking", text("day_count DESC"), "user_id", "expires_at"),
-    )
+    __table_args__ = (Index("ix_check_in_streaks_ranking", "day_count", "expires_at"),)
 
     user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", primary_key=True)
     day_count: int

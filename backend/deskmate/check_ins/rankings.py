@@ -5,10 +5,10 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Uuid, bindparam, func, or_, select
+from sqlalchemy import ColumnElement, Uuid, any_, bindparam, func, or_, select, union
 from sqlmodel import col
 
-from deskmate.blocks.queries import exclude_blocked_users
+from deskmate.blocks.queries import select_blocked_user_ids
 from deskmate.check_ins.models import CheckIn, CheckInStreak
 from deskmate.check_ins.windows import CheckInKind
 from deskmate.core.context import Context, Parameters
@@ -17,10 +17,11 @@ from deskmate.users.models import User
 from deskmate.users.queries import select_user_summary
 
 _VIEWER_ID = bindparam("viewer_id", type_=Uuid)
-_UNRANKED_USER_IDS = (
+_EXCLUDED_USER_IDS = union(
     select(col(User.id))
     .where(or_(col(User.hide_from_rankings), col(User.suspended_at).is_not(None)))
-    .correlate(None)
+    .correlate(None),
+    select_blocked_user_ids(_VIEWER_ID),
 )
 
 
@@ -36,9 +37,7 @@ class _RankingQuery:
         descending: bool,
     ) -> None:
         ranked_rows = select(user_id.label("user_id"), value.label("value")).where(
-            *conditions,
-            user_id.not_in(_UNRANKED_USER_IDS),
-            exclude_blocked_users(user_id, viewer_id=_VIEWER_ID),
+            *conditions, user_id.not_in(_EXCLUDED_USER_IDS)
         )
         order = value.desc() if descending else value
         top_rows = (
@@ -55,9 +54,14 @@ class _RankingQuery:
 
         own_row = ranked_rows.where(user_id == _VIEWER_ID).subquery()
         is_better = value > own_row.c.value if descending else value < own_row.c.value
-        better_count = ranked_rows.with_only_columns(func.count()).where(is_better)
+        # Subtracting the few excluded rows is faster than checking every row against them.
+        # Their ids are an array, so that PostgreSQL looks each up instead of scanning again.
+        better_count = select(func.count()).where(*conditions, is_better)
+        excluded_count = better_count.where(
+            user_id == any_(func.array(_EXCLUDED_USER_IDS.scalar_subquery()))
+        )
         self._select_own_entry = select(
-            (better_count.scalar_subquery() + 1).label("rank"),
+            (better_count.scalar_subquery() - excluded_count.scalar_subquery() + 1).label("rank"),
             select_user_summary().label("user"),
             own_row.c.value,
         ).join_from(own_row, User, col(User.id) == own_row.c.user_id)

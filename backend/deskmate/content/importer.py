@@ -34,9 +34,9 @@ async def import_content(context: Context, *, directory: Path) -> None:
     """Insert the rows whose keys are new. Existing rows keep whatever an admin made of them."""
     for table_name, (model, schema) in _TABLES.items():
         rows = [
-            model(
-                id=get_content_id(table_name, entry["key"]),
-                **schema.model_validate(entry).model_dump(by_alias=False),
+            model.model_validate(
+                schema.model_validate(entry).model_dump(by_alias=False),
+                update={"id": get_content_id(table_name, entry["key"])},
             ).model_dump()
             for entry in json.loads((directory / f"{table_name}.json").read_bytes())
         ]

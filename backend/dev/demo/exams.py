@@ -1,5 +1,7 @@
 from datetime import timedelta
 
+from sqlalchemy import text
+
 from deskmate.content.importer import get_content_id
 from deskmate.core.context import Context
 from deskmate.exams.groups import join_group
@@ -30,6 +32,9 @@ async def load_demo_data(context: Context, users: DemoUsers) -> None:
         user.pinned_exam_id = user.target_exam_ids[0]
         for exam_id in user.target_exam_ids:
             await join_group(context, user_id=user.id, exam_id=exam_id)
+    await context.execute(
+        text("UPDATE exam_group_members SET joined_at = joined_at - random() * interval '60 days'")
+    )
 
     name = "Linear algebra final"
     exam_date = context.now.date() + timedelta(days=24)

@@ -35,7 +35,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_check_in_streaks_ranking",
         "check_in_streaks",
-        [sa.literal_column("day_count DESC"), "user_id", "expires_at"],
+        ["day_count", "expires_at"],
         unique=False,
     )
     op.create_table(
@@ -58,7 +58,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_check_ins_ranking",
         "check_ins",
-        ["local_date", "kind", "day_second", "user_id"],
+        ["local_date", "kind", "day_second"],
         unique=False,
     )
     op.create_table(

@@ -55,6 +55,15 @@ async def test_ranking_omits_hidden_and_blocking_users(user, create_user, check_
     assert (list_ranks(ranking), ranking["ownEntry"]["rank"]) == ([(1, "Mei")], 1)
 
 
+async def test_own_rank_discounts_a_hidden_and_blocked_user_once(user, create_user, check_in):
+    hidden_user = await create_user(hide_from_rankings=True)
+    await user.client.put(f"/blocks/{hidden_user.id}")
+    await check_in(hidden_user, "wake", "01-10T05:00")
+    await check_in(user, "wake", "01-10T06:00")
+
+    assert (await get_time_ranking(user))["ownEntry"]["rank"] == 1
+
+
 async def test_hidden_user_has_no_own_entry(create_user, check_in):
     account = await create_user(hide_from_rankings=True)
     await check_in(account, "wake", "01-10T06:00")
