@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { callApi, createUser, expect, runDevAction, test } from './support';
+import { callApi, createUser, expect, runDevAction, signInWithPassword, test } from './support';
 
 const TIME = '2027-01-11T09:00:00+08:00';
 
@@ -24,10 +24,7 @@ test('acceptance 06: a pinned exam 10 days ahead reads "10 days" after signing i
   await page.goto('/settings');
   await page.getByRole('button', { name: 'Sign out' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
-  await page.getByRole('tab', { name: 'Password' }).click();
-  await page.getByLabel('E-mail address').fill(user.email);
-  await page.getByLabel('Password', { exact: true }).fill(user.password);
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await signInWithPassword(page, user);
 
   await expect(page.getByText('10 days to Mock exam')).toBeVisible();
 });
@@ -89,5 +86,5 @@ test('a learner finds an exam, joins its prep group and opens its rooms', async 
   await expect(page.getByRole('button', { name: /Mei/ })).toBeVisible();
   await page.getByRole('button', { name: /Study rooms/ }).click();
 
-  await expect(page.getByRole('radio', { name, checked: true })).toBeVisible();
+  await expect(page.getByRole('button', { name, exact: true })).toBeVisible();
 });

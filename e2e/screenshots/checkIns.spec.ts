@@ -1,5 +1,7 @@
 import { callApi, captureScreen, expect, runDevAction, test, type TestUser } from '../support';
 
+const WALLPAPER_FADE_MS = 1000;
+
 /** A demo account, whose streak runs through yesterday. */
 async function signInDemoUser(name: string): Promise<TestUser> {
   const body = { email: `${name}@example.com`, password: 'deskmate-dev' };
@@ -17,6 +19,7 @@ test('check-in', async ({ openApp }) => {
 
   await page.getByRole('button', { name: 'Check in' }).click();
   await expect(page.getByRole('button', { name: "I'm up" })).toBeVisible();
+  await page.waitForTimeout(WALLPAPER_FADE_MS);
   await captureScreen(page, 'check-in-open');
 
   await page.getByRole('button', { name: "I'm up" }).click();
@@ -51,7 +54,7 @@ test('check-in with a wrong clock, then offline', async ({ openApp }) => {
   await captureScreen(page, 'check-in-wrong-clock');
 
   await runDevAction(page, 'setOffline', true);
-  await expect(page.getByText("Can't reach check-in")).toBeVisible();
+  await expect(page.getByText("Can't check in right now")).toBeVisible();
   await captureScreen(page, 'check-in-offline');
 });
 

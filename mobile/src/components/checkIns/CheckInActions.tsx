@@ -7,12 +7,9 @@ import { getCheckInClockTime } from '../../domain/checkIns/checkInRecord';
 import type { CheckInKind } from '../../domain/checkIns/windows';
 import { useCreateCheckIn } from '../../hooks/checkIns/useCheckInMutations';
 import { useCheckInState } from '../../hooks/checkIns/useCheckInState';
-import { useIsClockSkewed } from '../../hooks/checkIns/useIsClockSkewed';
-import { getErrorCode } from '../../services/api/errors';
 import type { CheckInStatus } from '../../services/api/generated';
-import { showErrorToast } from '../../store/toastStore';
 import { durations, sizes } from '../../styles/tokens';
-import { Banner, Button, Column, IconButton, Row, Text } from '../ui';
+import { Button, Column, IconButton, Row, Text } from '../ui';
 import { InactiveCheckInButton } from './InactiveCheckInButton';
 import { KIND_ICONS } from './kindIcons';
 
@@ -26,19 +23,10 @@ export function CheckInActions({ status, kind }: CheckInActionsProps): ReactElem
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { window, isOpen, checkIn } = useCheckInState(status, kind);
-  const { data: isClockSkewed, refetch: recheckClock } = useIsClockSkewed();
   const createCheckIn = useCreateCheckIn();
   const doneLabel = checkIn && t('checkIns.doneAt', { time: getCheckInClockTime(checkIn) });
 
-  function handleRefusal(error: Error): void {
-    if (getErrorCode(error) === 'device_clock_skew') void recheckClock();
-    else showErrorToast(error);
-  }
-
   function renderButton(): ReactElement {
-    if (isClockSkewed) {
-      return <InactiveCheckInButton icon="lock-closed-outline" label={t('checkIns.blocked')} />;
-    }
     if (!isOpen) {
       const label = t('checkIns.opens', { time: window.start });
       return <InactiveCheckInButton icon="time-outline" label={label} />;
@@ -49,7 +37,7 @@ export function CheckInActions({ status, kind }: CheckInActionsProps): ReactElem
         icon={KIND_ICONS[kind]}
         label={t(`checkIns.actions.${kind}`)}
         isLoading={createCheckIn.isPending}
-        onPress={() => createCheckIn.mutate(kind, { onError: handleRefusal })}
+        onPress={() => createCheckIn.mutate(kind)}
       />
     );
   }
@@ -61,13 +49,6 @@ export function CheckInActions({ status, kind }: CheckInActionsProps): ReactElem
   ];
   return (
     <Column gap="md">
-      {isClockSkewed && (
-        <Banner
-          icon="time-outline"
-          message={t('checkIns.errors.device_clock_skew')}
-          action={{ label: t('common.actions.retry'), onPress: () => void recheckClock() }}
-        />
-      )}
       <Row gap="sm">
         <Column fill>{renderButton()}</Column>
         {checkIn && (

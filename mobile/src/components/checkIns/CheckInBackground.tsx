@@ -22,12 +22,13 @@ export function CheckInBackground({ kind, wallpaper }: CheckInBackgroundProps): 
       {wallpaper?.imageUrl ? (
         <View style={[StyleSheet.absoluteFill, { backgroundColor: scrim }]} />
       ) : (
-        <LinearGradient
-          colors={[transparent, scrim]}
-          locations={[0.4, 0.75]}
-          style={StyleSheet.absoluteFill}
-        />
+        <LinearGradient colors={[transparent, scrim]} locations={[0, 0.35]} style={styles.footer} />
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // In points, since the quote and the button take the same height on every phone.
+  footer: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 430 },
+});

@@ -21,6 +21,6 @@ export function CheckInQuote({ quote }: { quote: LocalizedQuote }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  text: { fontWeight: '600', lineHeight: 28 },
+  text: { fontSize: 19, fontWeight: '600', lineHeight: 27 },
   author: { color: overlayColors.textSecondary },
 });

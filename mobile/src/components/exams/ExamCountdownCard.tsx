@@ -1,13 +1,13 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text as NativeText, StyleSheet } from 'react-native';
+import { Text as NativeText, StyleSheet, View } from 'react-native';
 
 import { countDaysLeft } from '../../domain/exams/countdown';
+import { useExamDates } from '../../hooks/exams/useExamDates';
 import { useGetExamName } from '../../hooks/exams/useExamName';
-import { useFormatters } from '../../hooks/ui/useFormatters';
 import { useToday } from '../../hooks/ui/useToday';
 import type { ExamResponse } from '../../services/api/generated';
+import { landscapePalettes } from '../../styles/illustrationPalette';
 import { overlayColors } from '../../styles/palette';
 import { FONT_FAMILY, radius, spacing } from '../../styles/tokens';
 import { Landscape } from '../illustrations/Landscape';
@@ -28,20 +28,15 @@ export function ExamCountdownCard({
   children,
 }: ExamCountdownCardProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
   const name = useGetExamName()(exam);
   const daysLeft = countDaysLeft(exam, useToday());
-  const dates = exam.endDate
-    ? `${formatDate(exam.date, 'dayMonthShort')} – ${formatDate(exam.endDate, 'dayMonthShort')}`
-    : formatDate(exam.date, 'weekdayDayMonth');
+  const dates = useExamDates(exam);
   return (
     <DarkThemeScope>
       <Column justify="space-between" gap="xs" style={styles.card}>
-        <Landscape palette="night" />
-        <LinearGradient
-          colors={[overlayColors.transparent, overlayColors.scrim]}
-          style={StyleSheet.absoluteFill}
-        />
+        <View style={styles.landscape}>
+          <Landscape palette="night" />
+        </View>
         <Row gap="xs" style={styles.dateTag}>
           <Icon name={isPinned ? 'pin' : 'calendar-outline'} size={13} />
           <Text variant="small" style={styles.dateText}>
@@ -50,8 +45,8 @@ export function ExamCountdownCard({
         </Row>
         <NativeText numberOfLines={3} maxFontSizeMultiplier={1.3} style={styles.headline}>
           <NativeText style={styles.figure}>
-            {daysLeft || t(daysLeft === 0 ? 'exams.today' : 'exams.ended')}
-          </NativeText>{' '}
+            {daysLeft || t(daysLeft === 0 ? 'exams.today' : 'exams.ended')}{' '}
+          </NativeText>
           {daysLeft ? t('exams.daysTo', { count: daysLeft, name }) : name}
         </NativeText>
         {children}
@@ -67,8 +62,13 @@ const styles = StyleSheet.create({
     paddingTop: spacing.lg,
     paddingBottom: spacing.md,
     borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: landscapePalettes.night.ridges[1],
+    backgroundColor: landscapePalettes.night.ridges[3],
     overflow: 'hidden',
   },
+  // Shifted up and right, so that the moon is never behind the headline, however long that is.
+  landscape: { position: 'absolute', top: -30, left: 0, width: '118%', height: 176 },
   dateTag: {
     alignSelf: 'flex-start',
     maxWidth: '100%',

@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 
 import { getTzOffsetMin, type CheckInKind } from '../../domain/checkIns/windows';
+import { getErrorCode } from '../../services/api/errors';
 import {
   createCheckIn,
   updateCheckInWindows,
@@ -9,8 +10,10 @@ import {
 } from '../../services/api/generated';
 import { playHaptic } from '../../services/device/haptics';
 import { useServices } from '../../services/ServicesContext';
+import { showErrorToast } from '../../store/toastStore';
 import { useRequestNotificationPermission } from '../reminders/useNotificationPermission';
 import { CHECK_IN_STATUS_KEY } from './useCheckInStatus';
+import { CLOCK_OFFSET_KEY } from './useIsClockSkewed';
 
 export function useCreateCheckIn(): UseMutationResult<CheckInStatus, Error, CheckInKind> {
   const { clock } = useServices();
@@ -29,8 +32,14 @@ export function useCreateCheckIn(): UseMutationResult<CheckInStatus, Error, Chec
       queryClient.setQueryData(CHECK_IN_STATUS_KEY, status);
       requestPermission(kind);
     },
-    // A refusal can mean that another device has checked in or moved the window.
-    onError: () => void queryClient.invalidateQueries({ queryKey: CHECK_IN_STATUS_KEY }),
+    onError: (error) => {
+      if (getErrorCode(error) === 'device_clock_skew') {
+        return queryClient.invalidateQueries({ queryKey: CLOCK_OFFSET_KEY });
+      }
+      showErrorToast(error);
+      // Another device may have checked in or moved the window.
+      return queryClient.invalidateQueries({ queryKey: CHECK_IN_STATUS_KEY });
+    },
   });
 }
 

@@ -7,8 +7,9 @@ import { CheckInBackground } from '../../components/checkIns/CheckInBackground';
 import { CheckInClock } from '../../components/checkIns/CheckInClock';
 import { CheckInHeader } from '../../components/checkIns/CheckInHeader';
 import { CheckInQuote } from '../../components/checkIns/CheckInQuote';
+import { CheckInRetryCard } from '../../components/checkIns/CheckInRetryCard';
 import { WeekMarks } from '../../components/checkIns/WeekMarks';
-import { Button, Card, Column, DarkThemeScope, Screen, Skeleton, Text } from '../../components/ui';
+import { Column, DarkThemeScope, Screen, Skeleton } from '../../components/ui';
 import {
   CHECK_IN_KINDS,
   DEFAULT_WINDOWS,
@@ -18,6 +19,7 @@ import {
 } from '../../domain/checkIns/windows';
 import { useCheckInContent } from '../../hooks/checkIns/useCheckInContent';
 import { useCheckInStatus } from '../../hooks/checkIns/useCheckInStatus';
+import { useIsClockSkewed } from '../../hooks/checkIns/useIsClockSkewed';
 import { useClockValue } from '../../hooks/ui/useToday';
 import { getErrorMessage } from '../../services/api/errors';
 import { radius, sizes } from '../../styles/tokens';
@@ -27,7 +29,10 @@ type CheckInScreenProps = StaticScreenProps<{ kind?: CheckInKind } | undefined>;
 export function CheckInScreen({ route }: CheckInScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: status, error, isFetching, refetch } = useCheckInStatus();
+  const statusQuery = useCheckInStatus();
+  const skewQuery = useIsClockSkewed();
+  const { data: status, error } = statusQuery;
+  const isClockSkewed = skewQuery.data;
   const checkInDate = useClockValue(getCheckInDate);
   const windows = status?.windows ?? DEFAULT_WINDOWS;
   const currentKind = useClockValue((wallTime) => getCurrentKind(windows, wallTime));
@@ -36,23 +41,15 @@ export function CheckInScreen({ route }: CheckInScreenProps): ReactElement {
 
   function renderFooter(): ReactElement {
     if (error) {
+      const message = getErrorMessage(error);
       return (
-        <Card>
-          <Column gap="md">
-            <Text role="heading" variant="heading" align="center">
-              {t('checkIns.loadError')}
-            </Text>
-            <Text color="textSecondary" align="center">
-              {getErrorMessage(error)}
-            </Text>
-            <Button
-              icon="refresh"
-              label={t('common.actions.retry')}
-              isLoading={isFetching}
-              onPress={() => void refetch()}
-            />
-          </Column>
-        </Card>
+        <CheckInRetryCard title={t('checkIns.loadError')} message={message} query={statusQuery} />
+      );
+    }
+    if (isClockSkewed) {
+      const message = t('checkIns.errors.device_clock_skew');
+      return (
+        <CheckInRetryCard title={t('checkIns.wrongClock')} message={message} query={skewQuery} />
       );
     }
     if (!status) return <Skeleton height={sizes.button} borderRadius={radius.full} />;
@@ -79,7 +76,7 @@ export function CheckInScreen({ route }: CheckInScreenProps): ReactElement {
       >
         <Column fill justify="space-between" gap="lg">
           <CheckInClock />
-          {quote && !error && <CheckInQuote quote={quote} />}
+          {quote && !error && !isClockSkewed && <CheckInQuote quote={quote} />}
         </Column>
       </Screen>
     </DarkThemeScope>
