@@ -33,7 +33,6 @@ export const ChartCard = memo(function ChartCard({
   onRangeChange,
   onChartTypeChange,
 }: ChartCardProps): ReactElement {
-  const { t } = useTranslation();
   const Chart = CHARTS[chartType];
   return (
     <Card testID="chart-card" hasPadding={false} style={styles.card}>
@@ -48,19 +47,28 @@ export const ChartCard = memo(function ChartCard({
             <RangeSummary statistics={statistics} />
           </View>
           <Chart statistics={statistics} height={CHART_HEIGHT} />
-          <View style={styles.inset}>
-            <SegmentedControl
-              options={CHART_TYPES.map((value) => ({
-                value,
-                label: t(`statistics.chartTypes.${value}`),
-              }))}
-              value={chartType}
-              onChange={onChartTypeChange}
-            />
-          </View>
+          <ChartTypePicker value={chartType} onChange={onChartTypeChange} />
         </>
       )}
     </Card>
+  );
+});
+
+interface ChartTypePickerProps {
+  value: ChartType;
+  onChange: (chartType: ChartType) => void;
+}
+
+const ChartTypePicker = memo(function ChartTypePicker(props: ChartTypePickerProps): ReactElement {
+  const { t } = useTranslation();
+  const options = CHART_TYPES.map((value) => ({
+    value,
+    label: t(`statistics.chartTypes.${value}`),
+  }));
+  return (
+    <View style={styles.inset}>
+      <SegmentedControl options={options} {...props} />
+    </View>
   );
 });
 

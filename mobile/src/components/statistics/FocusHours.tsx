@@ -13,11 +13,7 @@ import { Card, Column, QueryView, SectionHeader, Skeleton, Text } from '../ui';
 import { BucketBarChart } from './BucketBarChart';
 
 /** The hours of the day in which the learner focused during `interval`. */
-export const FocusHours = memo(function FocusHours({
-  interval,
-}: {
-  interval: DateInterval;
-}): ReactElement {
+export function FocusHours({ interval }: { interval: DateInterval }): ReactElement {
   const { t } = useTranslation();
   const query = useHourlySeconds(interval);
   return (
@@ -28,7 +24,7 @@ export const FocusHours = memo(function FocusHours({
       </QueryView>
     </>
   );
-});
+}
 
 const HoursCard = memo(function HoursCard({
   hourlySeconds,

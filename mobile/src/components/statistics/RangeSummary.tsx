@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { countDays, isInProgress } from '../../domain/statistics/dateRange';
+import { countDays, getComparisonInterval, isInProgress } from '../../domain/statistics/dateRange';
 import {
   getChangePercent,
   getDailyAverageSeconds,
   type RangeStatistics,
 } from '../../domain/statistics/rangeStatistics';
+import { useTotalSeconds } from '../../hooks/statistics/useStatisticsQueries';
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import { useToday } from '../../hooks/ui/useToday';
 import { Column, Row, Tag, Text } from '../ui';
@@ -23,7 +24,6 @@ export function RangeSummary({ statistics }: RangeSummaryProps): ReactElement {
   const today = useToday();
   const { formatDuration } = useFormatters();
   const { range, totalSeconds, pomodoroCount } = statistics;
-  const change = getChangePercent(statistics);
   const details = [t('statistics.pomodoros', { count: pomodoroCount })];
   if (countDays(range) > 1) {
     const duration = formatDuration(getDailyAverageSeconds(statistics, today));
@@ -33,7 +33,7 @@ export function RangeSummary({ statistics }: RangeSummaryProps): ReactElement {
     <Column>
       <Row justify="space-between" wrap>
         <DurationFigure seconds={totalSeconds} />
-        {change !== null && <ChangeTag percent={change} isPartial={isInProgress(range, today)} />}
+        <ChangeTag statistics={statistics} />
       </Row>
       <Text variant="caption" color="textSecondary">
         {details.join(' · ')}
@@ -42,8 +42,16 @@ export function RangeSummary({ statistics }: RangeSummaryProps): ReactElement {
   );
 }
 
-function ChangeTag({ percent, isPartial }: { percent: number; isPartial: boolean }): ReactElement {
+/** Reads the previous period itself, so that the chart does not wait for it. */
+function ChangeTag({
+  statistics: { range, totalSeconds },
+}: RangeSummaryProps): ReactElement | null {
   const { t } = useTranslation();
+  const today = useToday();
+  const { data: previousSeconds = 0 } = useTotalSeconds(getComparisonInterval(range, today));
+  const percent = getChangePercent(totalSeconds, previousSeconds);
+  if (percent === null) return null;
+  const isPartial = isInProgress(range, today);
   const direction = percent > 0 ? 'up' : percent < 0 ? 'down' : 'unchanged';
   const icon = ({ up: 'arrow-up', down: 'arrow-down', unchanged: undefined } as const)[direction];
   const label = t(`statistics.change.${direction}`, {

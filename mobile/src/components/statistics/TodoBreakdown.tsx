@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -16,11 +16,7 @@ import { Button, Column, ListCard, ProgressBar, Row, SectionHeader, Text } from 
 const INITIAL_ROW_COUNT = 6;
 const ROW_COUNT_STEP = 50;
 
-export const TodoBreakdown = memo(function TodoBreakdown({
-  statistics,
-}: {
-  statistics: RangeStatistics;
-}): ReactElement {
+export function TodoBreakdown({ statistics }: { statistics: RangeStatistics }): ReactElement {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const { formatSliceTitle } = useStatisticsFormatters();
@@ -58,6 +54,6 @@ export const TodoBreakdown = memo(function TodoBreakdown({
       </ListCard>
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({ row: { paddingVertical: spacing.md }, title: { flex: 1 } });

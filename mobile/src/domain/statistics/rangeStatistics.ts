@@ -26,8 +26,6 @@ export interface RangeStatistics {
   todoTotals: TodoTotal[];
   totalSeconds: number;
   pomodoroCount: number;
-  /** The total of `getComparisonInterval(range, today)`. */
-  previousSeconds: number;
 }
 
 export function sumSeconds(items: readonly { seconds: number }[]): number {
@@ -44,10 +42,7 @@ export function getDailyAverageSeconds(statistics: RangeStatistics, today: Local
 }
 
 /** Returns the rounded change from the previous period, or null if that period had no credit. */
-export function getChangePercent({
-  totalSeconds,
-  previousSeconds,
-}: Pick<RangeStatistics, 'totalSeconds' | 'previousSeconds'>): number | null {
+export function getChangePercent(totalSeconds: number, previousSeconds: number): number | null {
   if (previousSeconds === 0) return null;
   return Math.round((100 * totalSeconds) / previousSeconds) - 100;
 }

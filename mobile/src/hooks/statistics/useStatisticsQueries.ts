@@ -13,17 +13,24 @@ import {
   readDailySeconds,
   readHourlySeconds,
   readRangeStatistics,
+  readTotalSeconds,
 } from '../../services/database/statisticsRepository';
 import { useLocalQuery } from '../sync/useLocalQuery';
-import { useToday } from '../ui/useToday';
 
 export function useRangeStatistics(range: DateRange): UseQueryResult<RangeStatistics> {
-  const today = useToday();
   return useLocalQuery({
-    key: ['rangeStatistics', range, today],
+    key: ['rangeStatistics', range],
     tables: ['sessions', 'todos'],
-    read: (reader) => readRangeStatistics(reader, range, today),
+    read: (reader) => readRangeStatistics(reader, range),
     keepsPreviousData: true,
+  });
+}
+
+export function useTotalSeconds(interval: DateInterval): UseQueryResult<number> {
+  return useLocalQuery({
+    key: ['totalSeconds', interval],
+    tables: ['sessions'],
+    read: (reader) => readTotalSeconds(reader, interval),
   });
 }
 

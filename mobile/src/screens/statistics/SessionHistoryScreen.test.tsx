@@ -5,6 +5,14 @@ import { seedRows } from '../../../../dev/testing/seedRows';
 import { createTestApp } from '../../../../dev/testing/testApp';
 import { SessionHistoryScreen } from './SessionHistoryScreen';
 
+// FlashList measures itself in animation frames, which would update state outside `act`.
+jest.mock('@shopify/flash-list', () => ({
+  FlashList: ({ data, renderItem, keyExtractor }) =>
+    data.map((item) =>
+      require('react').cloneElement(renderItem({ item }), { key: keyExtractor(item) }),
+    ),
+}));
+
 const COUNT_UP = { timingMode: 'countup', pomodorosCompleted: 0, todoTitle: 'Essay' };
 
 async function renderHistory(sessions, params) {

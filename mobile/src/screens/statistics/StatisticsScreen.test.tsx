@@ -31,6 +31,18 @@ it('rounds the total once, after summing seconds', async () => {
   expect(screen.getByTestId('total-duration')).toHaveTextContent('4 min');
 });
 
+it('compares a week in progress with the same days of the week before', async () => {
+  await renderStatistics([
+    buildSession({ localDate: '2027-01-04', focusSeconds: 3000 }),
+    buildSession({ localDate: '2027-01-07', focusSeconds: 36_000 }),
+    buildSession({ localDate: '2027-01-11', focusSeconds: 3360 }),
+  ]);
+
+  expect(
+    await screen.findByLabelText('12% more than the same days of the previous period'),
+  ).toBeOnTheScreen();
+});
+
 it.each([
   ['Pie', 'Focus by to-do; Essay · 25 min'],
   ['Bar', 'Focus by day; Mon 11 January · 25 min'],

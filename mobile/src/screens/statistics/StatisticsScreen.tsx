@@ -3,91 +3,76 @@ import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChartCard } from '../../components/statistics/ChartCard';
-import { FocusHours } from '../../components/statistics/FocusHours';
 import { RangeChips } from '../../components/statistics/RangeChips';
-import { TodoBreakdown } from '../../components/statistics/TodoBreakdown';
-import { YearHeatmap } from '../../components/statistics/YearHeatmap';
-import {
-  IconButton,
-  ListCard,
-  ListRow,
-  ListSkeleton,
-  QueryView,
-  Screen,
-  StackHeader,
-} from '../../components/ui';
-import { getCalendarRange } from '../../domain/statistics/dateRange';
+import { RangeDetails } from '../../components/statistics/RangeDetails';
+import { IconButton, ListSkeleton, QueryView, Screen, StackHeader } from '../../components/ui';
+import { getCalendarRange, type DateRange } from '../../domain/statistics/dateRange';
 import type { ChartType } from '../../domain/statistics/rangeStatistics';
 import { useRangeStatistics } from '../../hooks/statistics/useStatisticsQueries';
 import { useToday } from '../../hooks/ui/useToday';
 
+interface ChartSelection {
+  range: DateRange;
+  chartType: ChartType;
+}
+
+/** Its children read the statistics, so that their arrival does not render the header again. */
 export function StatisticsScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const today = useToday();
   const [range, setRange] = useState(() => getCalendarRange('week', today));
   const [chartType, setChartType] = useState<ChartType>('bar');
-  const query = useRangeStatistics(range);
-  // The sections below the chart render after it, so that they never delay it.
-  const details = useDeferredValue(query.data);
-
-  const shareButton = (
-    <IconButton
-      icon="share-outline"
-      label={t('common.actions.share')}
-      disabled={!query.data?.totalSeconds}
-      onPress={() => navigation.navigate('ShareCard', { ...range, subject: chartType })}
-    />
-  );
   return (
     <Screen
       header={
         <>
-          <StackHeader title={t('statistics.title')} actions={shareButton} />
+          <StackHeader
+            title={t('statistics.title')}
+            actions={<ShareButton range={range} chartType={chartType} />}
+          />
           <RangeChips range={range} onChange={setRange} />
         </>
       }
     >
-      <QueryView query={query} skeleton={<ListSkeleton variant="cards" />}>
-        {(statistics) => (
-          <ChartCard
-            statistics={statistics}
-            chartType={chartType}
-            onRangeChange={setRange}
-            onChartTypeChange={setChartType}
-          />
-        )}
-      </QueryView>
-      {details && details.totalSeconds > 0 && (
-        <>
-          <TodoBreakdown statistics={details} />
-          <FocusHours interval={details.range} />
-        </>
-      )}
-      {details && (
-        <>
-          <YearHeatmap year={details.range.end.slice(0, 4)} />
-          <ListCard>
-            <ListRow
-              icon="time-outline"
-              title={t('sessionHistory.title')}
-              subtitle={t('statistics.historyHint')}
-              onPress={() =>
-                navigation.navigate(
-                  'SessionHistory',
-                  range.end < today ? { endDate: range.end } : undefined,
-                )
-              }
-            />
-            <ListRow
-              icon="leaf-outline"
-              title={t('focusTreeHistory.title')}
-              subtitle={t('statistics.treesHint')}
-              onPress={() => navigation.navigate('FocusTreeHistory')}
-            />
-          </ListCard>
-        </>
-      )}
+      <StatisticsContent
+        range={range}
+        chartType={chartType}
+        onRangeChange={setRange}
+        onChartTypeChange={setChartType}
+      />
     </Screen>
+  );
+}
+
+function ShareButton({ range, chartType }: ChartSelection): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data } = useRangeStatistics(range);
+  return (
+    <IconButton
+      icon="share-outline"
+      label={t('common.actions.share')}
+      disabled={!data?.totalSeconds}
+      onPress={() => navigation.navigate('ShareCard', { ...range, subject: chartType })}
+    />
+  );
+}
+
+interface StatisticsContentProps extends ChartSelection {
+  onRangeChange: (range: DateRange) => void;
+  onChartTypeChange: (chartType: ChartType) => void;
+}
+
+function StatisticsContent({ range, ...cardProps }: StatisticsContentProps): ReactElement {
+  const query = useRangeStatistics(range);
+  // The details render after the chart, so that they never delay it.
+  const details = useDeferredValue(query.data);
+  return (
+    <>
+      <QueryView query={query} skeleton={<ListSkeleton variant="cards" />}>
+        {(statistics) => <ChartCard statistics={statistics} {...cardProps} />}
+      </QueryView>
+      {details && <RangeDetails statistics={details} />}
+    </>
   );
 }

@@ -6,7 +6,7 @@ import { buildSession, buildTodo } from '../../../../dev/testing/rows';
 import { addCalendarDays, toLocalDate } from '../../domain/dates/localDate';
 import { getCreditedSeconds } from '../../domain/sessions/focusSession';
 import { containsDate, getCalendarRange } from '../../domain/statistics/dateRange';
-import { getChangePercent, sumSeconds } from '../../domain/statistics/rangeStatistics';
+import { sumSeconds } from '../../domain/statistics/rangeStatistics';
 import { createBarPages, createTrendBuckets } from '../../domain/statistics/series';
 import { createPieSlices } from '../../domain/statistics/todoSlices';
 import { migrateDatabase } from './migrations';
@@ -24,12 +24,12 @@ const TIME_ZONES = [
 const TODAY = '2027-01-10';
 const WEEK = getCalendarRange('week', TODAY);
 
-async function readStatistics({ sessions, todos = [], range = WEEK, today = TODAY }) {
+async function readStatistics({ sessions, todos = [], range = WEEK }) {
   const connection = await createStandInDatabase().open('test');
   await migrateDatabase(connection);
   await mergeRows(connection, 'sessions', sessions);
   await mergeRows(connection, 'todos', todos);
-  return readRangeStatistics(connection, range, today);
+  return readRangeStatistics(connection, range);
 }
 
 function buildCountUp(localTime, minutes, overrides = {}) {
@@ -166,14 +166,17 @@ it('uses the recorded title of a to-do that has not arrived yet', async () => {
   expect(todoTotals).toMatchObject([{ title: 'Essay' }]);
 });
 
-it('compares a week in progress with the same days of the week before', async () => {
-  const sessions = [
-    buildCountUp('2026-12-28T09:00', 50),
-    buildCountUp('2026-12-31T09:00', 600),
-    buildCountUp('2027-01-04T09:00', 56),
-  ];
+it('reads a range from the date index alone, without the table', async () => {
+  const connection = await createStandInDatabase().open('test');
+  await migrateDatabase(connection);
+  const steps = [];
+  const query = async (sql, parameters) => {
+    const plan = await connection.query(`EXPLAIN QUERY PLAN ${sql}`, parameters);
+    steps.push(plan.find(({ detail }) => detail.includes(' sessions ')).detail);
+    return [];
+  };
 
-  const statistics = await readStatistics({ sessions, today: '2027-01-05' });
+  await readRangeStatistics({ query }, getCalendarRange('day', TODAY));
 
-  expect(getChangePercent(statistics)).toBe(12);
+  expect(steps).toEqual(Array(3).fill(expect.stringContaining('COVERING INDEX sessionsByDate')));
 });

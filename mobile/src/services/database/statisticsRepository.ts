@@ -1,9 +1,5 @@
 import type { LocalDate } from '../../domain/dates/localDate';
-import {
-  getComparisonInterval,
-  type DateInterval,
-  type DateRange,
-} from '../../domain/statistics/dateRange';
+import type { DateInterval, DateRange } from '../../domain/statistics/dateRange';
 import { sumSecondsByHour } from '../../domain/statistics/hourlySeconds';
 import {
   sumSeconds,
@@ -43,11 +39,15 @@ function readTodoTotals(
   { start, end }: DateInterval,
 ): Promise<TodoTotal[]> {
   return reader.query(
-    `SELECT todoId, coalesce(todos.title, todoTitle) AS title, todos.color, seconds
+    // The unary plus keeps SQLite on the date index, instead of scanning all dates by to-do.
+    `SELECT todoId, todos.color, seconds, coalesce(
+       todos.title,
+       (SELECT todoTitle FROM sessions WHERE sessions.todoId = totals.todoId LIMIT 1)
+     ) AS title
      FROM (
-       SELECT todoId, max(todoTitle) AS todoTitle, sum(${CREDITED_SECONDS_SQL}) AS seconds
-       FROM ${SESSIONS_IN_INTERVAL_SQL} GROUP BY todoId
-     ) LEFT JOIN todos ON todos.id = todoId
+       SELECT todoId, sum(${CREDITED_SECONDS_SQL}) AS seconds
+       FROM ${SESSIONS_IN_INTERVAL_SQL} GROUP BY +todoId
+     ) AS totals LEFT JOIN todos ON todos.id = todoId
      WHERE seconds > 0 ORDER BY seconds DESC, todoId`,
     [start, end],
   );
@@ -80,14 +80,19 @@ export async function readHourlySeconds(
   );
 }
 
+export async function readTotalSeconds(
+  reader: DatabaseReader,
+  interval: DateInterval,
+): Promise<number> {
+  return sumSeconds(await readDayTotals(reader, interval));
+}
+
 export async function readRangeStatistics(
   reader: DatabaseReader,
   range: DateRange,
-  today: LocalDate,
 ): Promise<RangeStatistics> {
-  const [dayTotals, previousDayTotals, todoTotals, hourlySeconds] = await Promise.all([
+  const [dayTotals, todoTotals, hourlySeconds] = await Promise.all([
     readDayTotals(reader, range),
-    readDayTotals(reader, getComparisonInterval(range, today)),
     readTodoTotals(reader, range),
     range.start === range.end ? readHourlySeconds(reader, range) : null,
   ]);
@@ -98,6 +103,5 @@ export async function readRangeStatistics(
     todoTotals,
     totalSeconds: sumSeconds(dayTotals),
     pomodoroCount: dayTotals.reduce((sum, { pomodoroCount }) => sum + pomodoroCount, 0),
-    previousSeconds: sumSeconds(previousDayTotals),
   };
 }
