@@ -6,8 +6,7 @@ from sqlalchemy import ColumnElement, Select, Uuid, bindparam, func, select, uni
 from sqlalchemy.orm import aliased
 from sqlmodel import col
 
-from deskmate.blocks.models import Block
-from deskmate.blocks.queries import exclude_blocked_users
+from deskmate.blocks.queries import exclude_blocked_users, select_blocked_user_ids
 from deskmate.core.context import Context
 from deskmate.leaderboards.models import WeeklyFocusTotal
 from deskmate.leaderboards.schemas import (
@@ -83,12 +82,7 @@ _IS_VIEWER_OR_FOLLOWEE = _USER_ID.in_(
         select(col(Follow.followee_id)).where(col(Follow.follower_id) == _VIEWER_ID),
     )
 )
-_IS_BLOCKED = _USER_ID.in_(
-    union_all(
-        select(col(Block.blocked_id)).where(col(Block.blocker_id) == _VIEWER_ID),
-        select(col(Block.blocker_id)).where(col(Block.blocked_id) == _VIEWER_ID),
-    )
-)
+_IS_BLOCKED = _USER_ID.in_(select_blocked_user_ids(_VIEWER_ID))
 _STATEMENTS_BY_SCOPE = {
     LeaderboardScope.PARTNERS: _Statements(
         _select_top_entries(_IS_VIEWER_OR_FOLLOWEE),

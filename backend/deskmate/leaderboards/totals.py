@@ -7,8 +7,16 @@ from datetime import date, datetime, timedelta
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, Uuid, any_, bindparam, delete, or_, select, update
-from sqlalchemy.dialects.postgresql import ARRAY, insert
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    delete,
+    literal,
+    or_,
+    select,
+    update,
+)
+from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col
 
 from deskmate.core.context import Context
@@ -16,6 +24,7 @@ from deskmate.leaderboards.models import RankingCandidate, WeeklyFocusTotal
 from deskmate.leaderboards.weeks import get_current_week_start, get_week_start, get_week_start_time
 from deskmate.sync.models import FocusSession
 from deskmate.sync.queries import CREDITED_SECONDS
+from deskmate.sync.row_store import select_rows_by_ids
 from deskmate.sync.signals import SessionsStored
 from deskmate.users.models import User
 from deskmate.users.signals import ProfileUpdated, UserReinstated, UserSuspended
@@ -59,22 +68,18 @@ async def update_totals(context: Context, signal: SessionsStored) -> None:
 
 
 async def _add_candidates(context: Context, signal: SessionsStored) -> None:
-    session_ids = bindparam("session_ids", signal.session_ids, ARRAY(Uuid))
-    sessions: Select[*tuple[Any, ...]] = select(
-        col(FocusSession.user_id),
-        col(FocusSession.id),
-        col(FocusSession.revision),
-        bindparam("now", context.now),
+    sessions = select_rows_by_ids(FocusSession).c
+    candidates: Select[*tuple[Any, ...]] = select(
+        sessions.user_id, sessions.id, sessions.revision, literal(context.now)
     ).where(
-        col(FocusSession.user_id) == signal.user_id,
-        col(FocusSession.id) == any_(session_ids),
-        col(FocusSession.ended_at) > get_week_start_time(context),
-        col(FocusSession.ended_at) <= context.now + MAX_CLOCK_SKEW,
+        sessions.ended_at > get_week_start_time(context),
+        sessions.ended_at <= context.now + MAX_CLOCK_SKEW,
     )
     await context.execute(
         insert(RankingCandidate)
-        .from_select(["user_id", "session_id", "first_revision", "created_at"], sessions)
-        .on_conflict_do_nothing()
+        .from_select(["user_id", "session_id", "first_revision", "created_at"], candidates)
+        .on_conflict_do_nothing(),
+        {"user_id": signal.user_id, "ids": list(signal.session_ids)},
     )
 
 
@@ -84,6 +89,8 @@ async def _list_candidates(context: Context, *, user_id: UUID) -> list[CreditedS
         .join_from(FocusSession, RankingCandidate)
         .where(
             col(FocusSession.user_id) == user_id,
+            # Keeps the index scan out of a long history.
+            col(FocusSession.started_at) >= get_week_start_time(context, week_offset=-1),
             col(FocusSession.deleted_at).is_(None),
             col(FocusSession.ended_at) <= context.now + MAX_CLOCK_SKEW,
             CREDITED_SECONDS > 0,

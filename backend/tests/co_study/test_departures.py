@@ -1,6 +1,6 @@
 import pytest
 
-from deskmate.auth.service import set_suspension
+from deskmate.auth.service import delete_user, set_suspension
 from deskmate.co_study.departures import remove_expired_members
 from tests.support.partners import block, get_statuses, join_co_study, send_co_study_event
 
@@ -97,5 +97,14 @@ async def test_suspension_of_the_host_passes_on_the_role(
 ):
     async with open_context() as context:
         await set_suspension(context, user_id=user.id, is_suspended=True)
+
+    assert (await guest_socket.receive("costudy:status"))["hostId"] == str(other_user.id)
+
+
+async def test_deletion_of_the_host_passes_on_the_role(
+    user, other_user, guest_socket, open_context
+):
+    async with open_context() as context:
+        await delete_user(context, user=user)
 
     assert (await guest_socket.receive("costudy:status"))["hostId"] == str(other_user.id)

@@ -4,6 +4,7 @@ import pytest
 
 from deskmate.auth.service import set_suspension
 from deskmate.leaderboards.models import WeeklyFocusTotal
+from deskmate.partners.models import Follow
 from deskmate.users.models import User
 from tests.support.partners import block, follow, list_nicknames
 from tests.support.rows import build_session
@@ -31,23 +32,35 @@ async def test_equal_minutes_share_a_rank(create_ranked_user):
     assert [(item["rank"], item["value"]) for item in items] == [(1, 40), (2, 30), (2, 30), (4, 10)]
 
 
-async def test_own_rank_is_reported_below_the_top_100(create_ranked_user, open_context):
-    viewer = await create_ranked_user("Mei", 5)
+@pytest.fixture
+async def higher_users(user, open_context):
+    """105 followees of `user`, each with more minutes than she has."""
+    await user.client.post("/sync", json={"cursor": 0, "sessions": [build_session(seconds=300)]})
     async with open_context() as context:
         users = [User(email=f"{index}@example.com", created_at=context.now) for index in range(105)]
         context.session.add_all(users)
         await context.session.flush()
-        context.session.add_all(
-            WeeklyFocusTotal(
+        for other in users:
+            total = WeeklyFocusTotal(
                 user_id=other.id, week_start=date(2027, 1, 11), focus_minutes=60, is_hidden=False
             )
-            for other in users
-        )
+            followed = Follow(follower_id=user.id, followee_id=other.id, created_at=context.now)
+            context.session.add_all([total, followed])
+    return users
 
-    leaderboard = (await viewer.client.get(LEADERBOARD)).json()
+
+@pytest.mark.parametrize("scope", ["partners", "everyone"])
+async def test_own_rank_is_reported_below_the_top_100(user, higher_users, scope):
+    leaderboard = (await user.client.get(LEADERBOARD, params={"scope": scope})).json()
 
     assert len(leaderboard["items"]) == 100
     assert leaderboard["ownEntry"]["rank"] == 106
+
+
+async def test_own_rank_does_not_count_a_blocked_user(user, higher_users):
+    await block(user, higher_users[0])
+
+    assert (await user.client.get(LEADERBOARD)).json()["ownEntry"]["rank"] == 105
 
 
 async def test_partners_scope_holds_the_viewer_and_followees(create_ranked_user):
