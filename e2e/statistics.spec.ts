@@ -1,4 +1,5 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 
 import { createSession, uploadRows } from './statisticsData';
@@ -10,7 +11,7 @@ async function openStatistics(openApp: OpenApp) {
   const user = await createUser();
   await uploadRows(user, [
     createSession('2027-01-10T23:00', 30),
-    createSession('2027-01-11T07:00', 25),
+    createSession('2027-01-11T07:00', 25, { todoId: randomUUID(), todoTitle: 'Essay' }),
     createSession('2027-01-12T09:00', 20),
     createSession('2027-01-12T19:00', 30),
     createSession('2027-01-14T10:00', 75),
@@ -22,6 +23,14 @@ async function openStatistics(openApp: OpenApp) {
 
 const pressButton = (page: Page, name: string) =>
   page.getByRole('button', { name, exact: true }).click();
+
+/** Taps `chart` at fractions of its width and height. */
+async function tapChart(chart: Locator, x: number, y: number) {
+  const { width, height } = await chart.evaluate((element) =>
+    element.getBoundingClientRect().toJSON(),
+  );
+  await chart.click({ position: { x: x * width, y: y * height } });
+}
 
 async function openShareCard(openApp: OpenApp) {
   const page = await openStatistics(openApp);
@@ -60,6 +69,37 @@ test('acceptance 05: the weekly bars show the right minutes, and 400 days are re
   await page.getByRole('radio', { name: '11 December 2025' }).click();
   await expect(page.getByText('A range can span at most 366 days. This one is 400.')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Show statistics' })).toBeDisabled();
+});
+
+test('a tap shows the value of a point, a slice and a heatmap day', async ({ openApp }) => {
+  const page = await openStatistics(openApp);
+  const readout = page.getByTestId('chart-card').getByTestId('chart-readout');
+
+  await page.getByRole('tab', { name: 'Line' }).click();
+  await tapChart(page.getByRole('img', { name: /^Focus by day/ }), 0.27, 0.5);
+  await expect(readout).toHaveText('Tue 12 January · 50 min');
+
+  await page.getByRole('tab', { name: 'Pie' }).click();
+  await tapChart(page.getByRole('img', { name: /^Focus by to-do/ }), 0.42, 0.22);
+  await expect(readout).toHaveText('Essay · 25 min');
+
+  await tapChart(page.getByRole('img', { name: /^January 2027: 4 study days/ }), 0.09, 0.12);
+  await expect(page.getByTestId('year-heatmap')).toContainText('Mon 11 January · 25 min');
+});
+
+test("a year's bars open on the latest studied month, and scroll to the next", async ({
+  openApp,
+}) => {
+  const page = await openStatistics(openApp);
+  const card = page.getByTestId('chart-card');
+  await page.getByRole('radio', { name: 'Year' }).click();
+  await expect(card.getByTestId('chart-bar')).toHaveCount(4);
+
+  await card.getByRole('img', { name: /^Focus by day/ }).hover();
+  await page.mouse.wheel(348, 0);
+
+  await expect(card.getByText('February 2027', { exact: true })).toBeVisible();
+  await expect(card.getByTestId('chart-bar')).toHaveCount(0);
 });
 
 test('acceptance 12: without photo permission, Save explains and still offers sharing', async ({
