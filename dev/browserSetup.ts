@@ -6,6 +6,7 @@ import type CanvasKitInit from 'canvaskit-wasm';
 import { Asset } from 'expo-asset';
 
 import { FONT_FAMILY } from '../mobile/src/styles/tokens';
+import { waitForDatabaseFiles } from './standIns/waitForDatabaseFiles';
 
 const interByWeight = {
   400: Inter_400Regular,
@@ -46,6 +47,6 @@ function addPreviewStyles(): void {
 /** Gives the browser what a phone build has built in. */
 export async function prepareBrowser(): Promise<void> {
   addPreviewStyles();
-  await Promise.all([loadFonts(), loadCanvasKit()]);
+  await Promise.all([loadFonts(), loadCanvasKit(), waitForDatabaseFiles()]);
   performance.mark('browserPrepared');
 }

@@ -4,7 +4,7 @@ import { client } from './generated/client.gen';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 
-/** The axios instance behind the generated functions, for uploads that report progress. */
+/** The axios instance behind the generated functions. */
 export const http = client.instance;
 
 export function configureApiClient(apiUrl: string): void {
