@@ -92,7 +92,7 @@ export function CustomRangeSheet({
             <Text variant="small" color="textSecondary">
               {t(`statistics.customRange.${boundary}`)}
             </Text>
-            <Text variant="captionStrong">{formatDate(interval[boundary], 'dayMonthYear')}</Text>
+            <Text variant="captionStrong">{formatDate(interval[boundary], 'dayMonthYearShort')}</Text>
           </Touchable>
         ))}
       </Row>

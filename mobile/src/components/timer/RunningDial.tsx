@@ -14,6 +14,8 @@ import { TimerRing } from './TimerRing';
 const STATUS_COLORS = { focusing: 'accent', break: 'success', paused: 'warning' } as const;
 /** The tree is drawn again this many times in a session, rather than on every tick. */
 const GROWTH_STEP_COUNT = 200;
+/** Shrinks the ring on short phones by about the height of the interruption banner. */
+const INTERRUPTION_ALLOWANCE = 110;
 
 function useDialCaption(timer: ActiveTimer): string {
   const { t } = useTranslation();
@@ -34,7 +36,8 @@ export function RunningDial({ timer }: { timer: ActiveTimer }): ReactElement | n
   const caption = useDialCaption(timer);
   const { width, height } = useWindowDimensions();
   if (!display) return null;
-  const size = Math.min(width - 80, height * 0.39, 340);
+  const availableHeight = height - (timer.interruption ? INTERRUPTION_ALLOWANCE : 0);
+  const size = Math.min(width - 80, availableHeight * 0.39, 340);
 
   return (
     <Column align="center" gap="screen">

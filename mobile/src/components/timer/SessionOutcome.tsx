@@ -32,8 +32,13 @@ export function SessionOutcome({ timer }: { timer: Timer }): ReactElement {
         <Text role="heading" variant="title" align="center">
           {t(`timer.summary.titles.${isTooShort ? 'tooShort' : session.state}`)}
         </Text>
+        {session.todoTitle && (
+          <Text variant="bodyStrong" align="center" numberOfLines={2}>
+            {session.todoTitle}
+          </Text>
+        )}
         <Text color="textSecondary" align="center">
-          {session.todoTitle ? `${session.todoTitle} · ${timeRange}` : timeRange}
+          {timeRange}
         </Text>
       </Column>
     </Column>

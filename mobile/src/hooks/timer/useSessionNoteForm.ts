@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -7,6 +8,8 @@ import { SESSION_NOTE_MAX_LENGTH } from '../../domain/sessions/focusSession';
 import type { Timer } from '../../domain/timer/timer';
 import { createTextSchema } from '../../services/forms/textSchema';
 import { useSaveSession } from './useSaveSession';
+
+const AUTOSAVE_DELAY_MS = 700;
 
 const noteSchema = z.object({ note: createTextSchema(0, SESSION_NOTE_MAX_LENGTH) });
 
@@ -16,11 +19,12 @@ interface SessionNoteForm {
   saveNote: (onSaved?: () => void) => void;
 }
 
-/** The Summary's note. However the learner leaves the screen, the note is saved first. */
+/** The Summary's note. It is saved at each pause in typing, and before the screen closes. */
 export function useSessionNoteForm(timer: Timer): SessionNoteForm {
   const navigation = useNavigation();
   const saveSession = useSaveSession();
-  const { control, formState, handleSubmit } = useForm({
+  const [isEdited, setIsEdited] = useState(false);
+  const { control, handleSubmit, subscribe } = useForm({
     resolver: zodResolver(noteSchema),
     defaultValues: { note: '' },
   });
@@ -31,7 +35,25 @@ export function useSessionNoteForm(timer: Timer): SessionNoteForm {
     })();
   }
 
-  usePreventRemove(formState.isDirty, ({ data }) =>
+  useEffect(() => {
+    let timeout: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = subscribe({
+      formState: { values: true },
+      callback({ values }) {
+        setIsEdited(true);
+        clearTimeout(timeout);
+        const { data } = noteSchema.safeParse(values);
+        if (data) timeout = setTimeout(() => void saveSession(timer, data.note), AUTOSAVE_DELAY_MS);
+      },
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(timeout);
+    };
+  }, [saveSession, subscribe, timer]);
+
+  // A note that was saved and then cleared equals the default, but must still be stored.
+  usePreventRemove(isEdited, ({ data }) =>
     saveNote(() => navigation.dispatch(data.action)),
   );
 

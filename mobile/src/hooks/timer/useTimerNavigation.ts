@@ -4,9 +4,11 @@ import {
   type NavigationAction,
   type NavigationState,
 } from '@react-navigation/native';
+import { t } from 'i18next';
 import { useContext, useEffect } from 'react';
 
 import { useTimerStore } from '../../store/timerStore';
+import { showToast } from '../../store/toastStore';
 import { useActiveTimer } from './useActiveTimer';
 
 const OPEN_RUNNING_TIMER = CommonActions.navigate('RunningTimer', undefined, { pop: true });
@@ -39,8 +41,9 @@ export function useTimerNavigation(): void {
   }, [navigation, timerId]);
 
   useEffect(() => {
-    if (interruption && !useTimerStore.getState().isInRoom)
-      navigation?.dispatch(OPEN_RUNNING_TIMER);
+    if (!interruption) return;
+    if (useTimerStore.getState().isInRoom) showToast(t(`timer.interruptions.${interruption}`));
+    else navigation?.dispatch(OPEN_RUNNING_TIMER);
   }, [interruption, navigation, voidCount]);
 
   useEffect(() => {
@@ -55,6 +58,7 @@ export function useTimerNavigation(): void {
   }, [isFullScreen, navigation]);
 
   useEffect(() => {
-    if (endedTimerId) navigation?.dispatch(openSummary);
+    // A function action would get the innermost state, which is the tabs' while minimised.
+    if (endedTimerId) navigation?.dispatch(openSummary(navigation.getRootState()));
   }, [endedTimerId, navigation]);
 }

@@ -17,6 +17,7 @@ import { FocusGate } from '../../components/timer/FocusGate';
 import { TimerHost } from '../../components/timer/TimerHost';
 import { timerRoutes } from '../../navigation/routes/timer';
 import { useTimerPreferencesStore } from '../../store/timerPreferencesStore';
+import { useTimerStore } from '../../store/timerStore';
 import { FocusScreen } from './FocusScreen';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
@@ -147,6 +148,27 @@ describe('the running timer', () => {
     expect(getRouteName()).toBe('RunningTimer');
   });
 
+  it('opens the Summary when a minimised session ends', async () => {
+    await startSession();
+    await pressButton('Minimise');
+
+    await tickAfter(3300);
+
+    expect(getRouteName()).toBe('SessionSummary');
+  });
+
+  it('tells of a void Pomodoro without leaving a study room', async () => {
+    await openFocusTab();
+    await act(async () => useTimerStore.setState({ isInRoom: true }));
+    await fireEventAsync.press(screen.getByRole('radio', { name: 'Top student' }));
+    await pressButton('Start focus');
+
+    await act(async () => app.actions.simulateBackground('appSwitched', 15));
+
+    expect(screen.getByText(/^Pomodoro void/)).toBeOnTheScreen();
+    expect(getRouteName()).toBe('Focus');
+  });
+
   it('holds Notes in top-student mode until the break', async () => {
     await startSession({ studyMode: 'top' });
     await act(async () => navigation.navigate('Tabs', { screen: 'Notes' }, { pop: true }));
@@ -219,6 +241,16 @@ describe('the Summary', () => {
     await act(async () => navigation.goBack());
 
     await waitFor(() => expect(getRouteName()).toBe('Focus'));
+    expect(await database.query('SELECT note FROM sessions', [])).toEqual([{ note: '第3章' }]);
+  });
+
+  it('saves the note at a pause in typing', async () => {
+    await startSession();
+    await tickAfter(3300);
+
+    await fireEventAsync.changeText(screen.getByLabelText(/What did you get done/), '第3章');
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+
     expect(await database.query('SELECT note FROM sessions', [])).toEqual([{ note: '第3章' }]);
   });
 
