@@ -38,8 +38,8 @@ export function CheckInCard(): ReactElement {
 
   const buttonProps = getButtonProps();
   return (
-    <Card style={[styles.card, isNarrow && styles.narrowCard]}>
-      <Row gap="xs">
+    <Card style={styles.card}>
+      <Row gap="xs" style={isNarrow && styles.narrowContent}>
         <Icon name="flame" size={16} tint={todoColors.amber} />
         <Text variant="captionStrong" color="textSecondary" style={styles.title}>
           {status.streak > 0 ? t('checkIns.streak', { count: status.streak }) : t('checkIns.title')}
@@ -47,6 +47,7 @@ export function CheckInCard(): ReactElement {
       </Row>
       <Button
         size="small"
+        style={isNarrow && styles.narrowContent}
         {...buttonProps}
         icon={isNarrow ? undefined : buttonProps.icon}
         onPress={() => navigation.navigate('CheckIn')}
@@ -57,6 +58,6 @@ export function CheckInCard(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flex: 1, justifyContent: 'space-between', gap: spacing.sm },
-  narrowCard: { paddingHorizontal: spacing.sm },
+  narrowContent: { marginHorizontal: -spacing.sm },
   title: { flexShrink: 1 },
 });
