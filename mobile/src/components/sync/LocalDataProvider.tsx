@@ -27,7 +27,7 @@ export function LocalDataProvider({ userId, children }: LocalDataProviderProps):
         outboxStorage: AsyncStorage,
         getServerTime: () => getServerTime(clock),
         sendRequest: sendSyncRequest,
-        onChange: (tables) => void refreshLocalQueries(queryClient, tables),
+        onChange: (tables) => refreshLocalQueries(queryClient, tables),
       }),
     [userId, database, clock, queryClient],
   );

@@ -47,6 +47,27 @@ it.each(Object.keys(triggers))("shows another device's to-do after %s", async (t
   expect(await screen.findByText('Essay')).toBeOnTheScreen();
 });
 
+it('shows no empty state on a new device until the first reply', async () => {
+  const app = createTestApp();
+  const reply = createStandInSyncServer().handleRequest({ cursor: 0, todos: [], sessions: [] });
+  let sendReply: (() => void) | undefined;
+  app.api
+    .onPost('/sync')
+    .replyOnce(() => new Promise((resolve) => (sendReply = () => resolve([200, reply]))));
+  await app.render(
+    <>
+      <SyncHost />
+      <TodayTodos />
+    </>,
+  );
+  await waitFor(() => expect(sendReply).toBeDefined());
+  expect(screen.queryByText('Nothing planned yet')).toBeNull();
+
+  await act(async () => sendReply?.());
+
+  expect(await screen.findByText('Nothing planned yet')).toBeOnTheScreen();
+});
+
 it('sends no request for a sync:changed event with the stored cursor', async () => {
   const { app } = await renderSyncedApp();
   app.api.resetHistory();

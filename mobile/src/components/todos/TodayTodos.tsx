@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Todo } from '../../domain/todos/todo';
+import { useIsHistoryDownloading } from '../../hooks/sync/useIsHistoryDownloading';
 import { useLocalQuery } from '../../hooks/sync/useLocalQuery';
 import { useTodoActions } from '../../hooks/todos/useTodoActions';
 import { useToday } from '../../hooks/ui/useToday';
@@ -19,6 +20,7 @@ export function TodayTodos(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const actions = useTodoActions(today);
+  const isHistoryDownloading = useIsHistoryDownloading();
   const [editorTarget, setEditorTarget] = useState<Todo | 'new' | null>(null);
   const query = useLocalQuery({
     key: ['todaySummary', today],
@@ -27,7 +29,7 @@ export function TodayTodos(): ReactElement {
     keepsPreviousData: true,
   });
 
-  if (!query.data) {
+  if (!query.data || (isHistoryDownloading && query.data.todos.length === 0)) {
     return query.isError ? (
       <Banner
         tone="error"

@@ -9,6 +9,7 @@ import {
   Button,
   EmptyState,
   IconButton,
+  ListSkeleton,
   QueryView,
   Screen,
   ScrollContent,
@@ -16,6 +17,7 @@ import {
   Text,
 } from '../../components/ui';
 import type { Todo } from '../../domain/todos/todo';
+import { useIsHistoryDownloading } from '../../hooks/sync/useIsHistoryDownloading';
 import { useTodoList } from '../../hooks/todos/useTodoList';
 import { useToday } from '../../hooks/ui/useToday';
 import { useLocalData } from '../../services/sync/LocalDataContext';
@@ -25,6 +27,7 @@ export function TodoListScreen(): ReactElement {
   const today = useToday();
   const { syncEngine } = useLocalData();
   const { query, items, moveTodo } = useTodoList(today);
+  const isHistoryDownloading = useIsHistoryDownloading();
   const [editorTarget, setEditorTarget] = useState<Todo | 'new' | null>(null);
   const [isReordering, setIsReordering] = useState(false);
   const canReorder = items.some((item) => item.group !== 'done' && item.groupSize > 1);
@@ -76,14 +79,18 @@ export function TodoListScreen(): ReactElement {
       ) : (
         <ScrollContent onRefresh={syncEngine.sync}>
           <QueryView query={query} errorTitle={t('todos.loadFailed')}>
-            {() => (
-              <EmptyState
-                illustration={<FocusTree size={112} />}
-                title={t('todos.empty.title')}
-                message={t('todos.empty.message')}
-                action={{ label: t('todos.add'), onPress: addTodo }}
-              />
-            )}
+            {() =>
+              isHistoryDownloading ? (
+                <ListSkeleton />
+              ) : (
+                <EmptyState
+                  illustration={<FocusTree size={112} />}
+                  title={t('todos.empty.title')}
+                  message={t('todos.empty.message')}
+                  action={{ label: t('todos.add'), onPress: addTodo }}
+                />
+              )
+            }
           </QueryView>
         </ScrollContent>
       )}

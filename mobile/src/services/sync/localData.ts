@@ -27,7 +27,7 @@ export function createLocalData(options: LocalDataOptions): LocalData {
     storage,
     getServerTime,
     onWrite(table: TableName) {
-      onChange([table]);
+      void onChange([table]);
       void syncEngine.sync();
     },
   });

@@ -16,6 +16,8 @@ export type SyncFailure = 'server' | 'storage';
 
 export interface SyncStatus {
   isSyncing: boolean;
+  /** False until the database is known to hold a reply from the server. */
+  hasHistory: boolean;
   /** True between the pages of a long download, while the local history is incomplete. */
   hasMorePages: boolean;
   /** What stopped the latest run, or null if it succeeded. */
@@ -40,8 +42,8 @@ export interface SyncEngine {
 export interface SyncEngineOptions {
   storage: AccountStorage;
   sendRequest: (request: FullSyncRequest, options: { isRetry: boolean }) => Promise<SyncResponse>;
-  /** Called when the rows of `tables`, or their upload state, have changed. */
-  onChange: (tables: readonly TableName[]) => void;
+  /** Called when the rows of `tables`, or their upload state, have changed. Resolves once shown. */
+  onChange: (tables: readonly TableName[]) => Promise<void> | void;
 }
 
 /** Most of a commit's cost is rewriting index pages, which several pages of rows can share. */
@@ -58,6 +60,7 @@ export function createSyncEngine({
 }: SyncEngineOptions): SyncEngine {
   const status = createStore<SyncStatus>(() => ({
     isSyncing: false,
+    hasHistory: false,
     hasMorePages: false,
     failure: null,
   }));
@@ -92,7 +95,8 @@ export function createSyncEngine({
 
   /** Uploads one request, stores the reply, and returns whether rows are left in either direction. */
   async function exchangeRows(): Promise<boolean> {
-    const { request, isTruncated } = await storage.runShared(buildSyncRequest);
+    const { request, isTruncated, isFirstSync } = await storage.runShared(buildSyncRequest);
+    if (!isFirstSync) status.setState({ hasHistory: true });
     // After a sign-out, the API client may already hold another account's token.
     if (!isStarted) {
       return false;
@@ -102,12 +106,16 @@ export function createSyncEngine({
       applySyncReply(handles, request, reply),
     );
     if (outcome === 'restarted') {
-      onChange(TABLE_NAMES);
+      void onChange(TABLE_NAMES);
       return true;
     }
     storedCursor = reply.cursor;
-    status.setState({ hasMorePages: reply.hasMore });
-    onChange(TABLE_NAMES.filter((table) => request[table].length + reply[table].length > 0));
+    const refresh = onChange(
+      TABLE_NAMES.filter((table) => request[table].length + reply[table].length > 0),
+    );
+    // Otherwise screens would show their empty states until their queries have run again.
+    if (isFirstSync) await refresh;
+    status.setState({ hasHistory: true, hasMorePages: reply.hasMore });
     const unansweredCount = listAllRows(request).length - listAnsweredIds(request, reply).length;
     if (unansweredCount > 0) {
       throw new ServerFailure(`POST /sync left ${unansweredCount} uploaded rows unanswered`);

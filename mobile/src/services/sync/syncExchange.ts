@@ -33,7 +33,11 @@ const MAX_UPLOAD_JSON_LENGTH = 330_000;
 export async function buildSyncRequest({
   connection,
   outbox,
-}: StorageHandles): Promise<{ request: FullSyncRequest; isTruncated: boolean }> {
+}: StorageHandles): Promise<{
+  request: FullSyncRequest;
+  isTruncated: boolean;
+  isFirstSync: boolean;
+}> {
   let rowCount = 0;
   let jsonLength = 0;
   let isTruncated = false;
@@ -57,9 +61,9 @@ export async function buildSyncRequest({
     return takenRows;
   }
 
-  const { cursor } = await readSyncPosition(connection);
+  const { cursor, epoch } = await readSyncPosition(connection);
   const request = { cursor, todos: await takeRows('todos'), sessions: await takeRows('sessions') };
-  return { request, isTruncated };
+  return { request, isTruncated, isFirstSync: epoch === null };
 }
 
 /** Joins a reply and the page that follows it. */
