@@ -37,6 +37,7 @@ export function createStandInNotifier(controls: DevControls): StandInNotifier {
       return Promise.resolve();
     },
     getPendingIds: () => Promise.resolve([...pending.keys()]),
+    takeLaunchUrl: () => null,
     subscribeToTaps(listener) {
       tapListeners.add(listener);
       return () => tapListeners.delete(listener);

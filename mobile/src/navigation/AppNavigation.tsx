@@ -18,6 +18,8 @@ export function AppNavigation(): ReactElement {
       prefixes: ['deskmate://', Linking.createURL('/')],
       // A linked screen opens above the tabs, so that Back always has a destination.
       config: { initialRouteName: 'Tabs' as const },
+      // The navigator drops a link that `subscribe` reports before the first screen has mounted.
+      getInitialURL: () => notifier.takeLaunchUrl() ?? Linking.getInitialURL(),
       subscribe: (openUrl: (url: string) => void) => {
         const linkSubscription = Linking.addEventListener('url', ({ url }) => openUrl(url));
         const unsubscribeFromTaps = notifier.subscribeToTaps(openUrl);

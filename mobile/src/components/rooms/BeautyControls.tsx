@@ -22,7 +22,8 @@ export function BeautyControls(): ReactElement {
       />
       {isEnabled && (
         <Slider
-          aria-label={t('rooms.beauty.strength')}
+          // The native slider ignores `aria-label`.
+          accessibilityLabel={t('rooms.beauty.strength')}
           aria-valuenow={strength}
           minimumValue={0.1}
           maximumValue={1}

@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Pressable, View, type ViewStyle } from 'react-native';
+import { useEffect, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Pressable, View, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackPress } from '../../hooks/ui/useBackPress';
 import { registerOverlay, useOverlayStore } from '../../store/overlayStore';
@@ -25,6 +26,8 @@ interface OverlayProps {
  */
 export function Overlay(props: OverlayProps): ReactElement | null {
   const isScreenFocused = useIsFocused();
+  // A field underneath would keep its keyboard open. This runs before a child's `autoFocus`.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   if (!isScreenFocused) return null;
   return (
     <Portal>
@@ -35,6 +38,7 @@ export function Overlay(props: OverlayProps): ReactElement | null {
 
 function OverlayContent({ label, style, onDismiss, children }: OverlayProps): ReactElement {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   useEffect(registerOverlay, []);
   useBackPress(onDismiss);
   return (
@@ -48,7 +52,12 @@ function OverlayContent({ label, style, onDismiss, children }: OverlayProps): Re
       style={[styles.layer, styles.backdrop]}
     >
       <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={styles.layer} />
-      <KeyboardAvoidingView behavior="padding" style={styles.content}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The children's own padding for the home bar may lie behind the keyboard.
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.content}
+      >
         <View style={[styles.content, style]}>{children}</View>
       </KeyboardAvoidingView>
     </Animated.View>

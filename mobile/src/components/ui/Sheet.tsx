@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   FadeInDown,
@@ -17,6 +17,7 @@ import { DiscardDialog } from './DiscardDialog';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { Overlay } from './Overlay';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 
 export interface SheetProps {
@@ -90,13 +91,7 @@ function OpenSheet({
                 </Row>
               </View>
             </GestureDetector>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              style={styles.scroll}
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
+            <SheetScrollView>{children}</SheetScrollView>
             {footer && <View style={styles.footer}>{footer}</View>}
           </Animated.View>
         </Animated.View>
@@ -128,7 +123,5 @@ const useStyles = createStyles((palette) => ({
     backgroundColor: palette.outline,
   },
   title: { flex: 1 },
-  scroll: { flexGrow: 0 },
-  content: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingVertical: spacing.xs },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingTop: spacing.md },
 }));

@@ -1,7 +1,9 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { useTheme } from 'react-native-paper';
 
 import { countCodePoints } from '../../domain/text/textInput';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { createStyles } from '../../styles/createStyles';
 import { usePalette } from '../../styles/theme';
 import { FONT_FAMILY, radius, sizes, spacing } from '../../styles/tokens';
@@ -36,6 +38,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
+  const isDark = useTheme().dark;
   const [isFocused, setIsFocused] = useState(false);
   const characterCount = countCodePoints(inputProps.value);
   const isOverLimit = characterLimit !== undefined && characterCount > characterLimit;
@@ -50,6 +53,7 @@ export function TextField({
           placeholder={hasVisibleLabel ? undefined : label}
           placeholderTextColor={palette.textSecondary}
           cursorColor={palette.accent}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={1.6}
           style={[styles.input, inputProps.multiline && styles.multilineInput, style]}
           onFocus={(event) => {
@@ -87,6 +91,7 @@ export function FieldLabel({ label }: { label: string }): ReactElement {
 }
 
 export function FieldError({ message }: { message?: string }): ReactElement | null {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <Text role="alert" variant="caption" color="error">

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { hideToast, useToastStore } from '../../store/toastStore';
 import { radius } from '../../styles/tokens';
 
@@ -11,6 +12,8 @@ const BOTTOM_OFFSET = 76;
 
 export function ToastHost(): ReactElement | null {
   const toast = useToastStore((state) => state.toast);
+  // Snackbar is a live region, which only Android has.
+  useAnnouncement(Platform.OS === 'ios' ? toast?.message : undefined);
   if (!toast) return null;
   return (
     <KeyboardStickyView style={styles.position}>

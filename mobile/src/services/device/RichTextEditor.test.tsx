@@ -74,3 +74,16 @@ it('reports the formats at the caret', () => {
 
   expect(onActiveFormatsChange).toHaveBeenLastCalledWith(['bold', 'quote']);
 });
+
+it.each(['contentProcessDidTerminate', 'renderProcessGone'])(
+  'reloads the page with the latest HTML on %s',
+  (eventName) => {
+    const props = renderEditor();
+    screen.rerender(<RichTextEditor {...props} initialHtml="<p>Edited</p>" />);
+
+    fireEvent(screen.getByTestId('editor-page'), eventName);
+
+    const { injectedJavaScriptBeforeContentLoaded } = screen.getByTestId('editor-page').props;
+    expect(injectedJavaScriptBeforeContentLoaded).toContain('<p>Edited</p>');
+  },
+);

@@ -1,5 +1,5 @@
 import { RichText } from '@10play/tentap-editor';
-import type { ReactElement, Ref } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 
 import type { RichTextFormat } from '../../domain/posts/richText';
 import type { Palette } from '../../styles/palette';
@@ -25,7 +25,23 @@ export interface RichTextEditorProps {
 
 /** A TipTap editor in a WebView. It fills its parent and scrolls its own content. */
 export function RichTextEditor(props: RichTextEditorProps): ReactElement {
+  const [crashCount, setCrashCount] = useState(0);
+  return <EditorPage key={crashCount} {...props} onCrash={() => setCrashCount(crashCount + 1)} />;
+}
+
+/** The system can end the page's process in the background, which leaves the WebView blank. */
+function EditorPage({
+  onCrash,
+  ...props
+}: RichTextEditorProps & { onCrash(): void }): ReactElement {
   const editor = useRichTextBridge(props);
-  // The style sheet applies the system font scale, so Android's own text zoom stays at 100%.
-  return <RichText editor={editor} textZoom={100} />;
+  return (
+    <RichText
+      editor={editor}
+      // The style sheet applies the system font scale, so Android's own text zoom stays at 100%.
+      textZoom={100}
+      onContentProcessDidTerminate={onCrash}
+      onRenderProcessGone={onCrash}
+    />
+  );
 }

@@ -88,13 +88,20 @@ it.each([
   expect(behavior.shouldShowBanner).toBe(expected);
 });
 
-it('reports the tap that launched the app, and clears it', () => {
+it('returns the link of the tap that launched the app, and clears it', () => {
   const content = { data: { url: 'deskmate://check-in' } };
   native.getLastNotificationResponse.mockReturnValue({ notification: { request: { content } } });
-  const listener = jest.fn();
 
-  createNotifier(appLifecycle).subscribeToTaps(listener);
-
-  expect(listener.mock.calls).toEqual([['deskmate://check-in']]);
+  expect(createNotifier(appLifecycle).takeLaunchUrl()).toBe('deskmate://check-in');
   expect(native.clearLastNotificationResponse).toHaveBeenCalled();
+});
+
+it('reports the link of a tap while the app runs', () => {
+  const listener = jest.fn();
+  createNotifier(appLifecycle).subscribeToTaps(listener);
+  const [handleResponse] = native.addNotificationResponseReceivedListener.mock.lastCall;
+
+  handleResponse({ notification: { request: { content: { data: { url: 'deskmate://todos' } } } } });
+
+  expect(listener.mock.calls).toEqual([['deskmate://todos']]);
 });

@@ -31,7 +31,9 @@ export interface Notifier {
   /** Removes the notification, whether pending or delivered. An unknown `id` is ignored. */
   cancel(id: string): Promise<void>;
   getPendingIds(): Promise<string[]>;
-  /** Reports each tapped notification's `url` once, including the tap that launched the app. */
+  /** Returns the `url` of the notification that launched the app, to the first caller only. */
+  takeLaunchUrl(): string | null;
+  /** Reports the `url` of each notification that is tapped while the app runs. */
   subscribeToTaps(listener: (url: string) => void): () => void;
 }
 
@@ -80,16 +82,18 @@ async function schedule({
   });
 }
 
-function subscribeToTaps(listener: (url: string) => void): () => void {
-  function handleResponse(response: Notifications.NotificationResponse): void {
-    Notifications.clearLastNotificationResponse();
-    const url = response.notification.request.content.data?.url;
-    if (typeof url === 'string') listener(url);
-  }
+/** Clears the stored response, so that a later `takeLaunchUrl` does not repeat it. */
+function takeUrl(response: Notifications.NotificationResponse | null): string | null {
+  Notifications.clearLastNotificationResponse();
+  const url = response?.notification.request.content.data?.url;
+  return typeof url === 'string' ? url : null;
+}
 
-  const launchResponse = Notifications.getLastNotificationResponse();
-  if (launchResponse) handleResponse(launchResponse);
-  const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+function subscribeToTaps(listener: (url: string) => void): () => void {
+  const subscription = Notifications.addNotificationResponseReceivedListener((response) => {
+    const url = takeUrl(response);
+    if (url) listener(url);
+  });
   return () => subscription.remove();
 }
 
@@ -127,6 +131,7 @@ export function createNotifier(appLifecycle: AppLifecycle): Notifier {
       const requests = await Notifications.getAllScheduledNotificationsAsync();
       return requests.map((request) => request.identifier);
     },
+    takeLaunchUrl: () => takeUrl(Notifications.getLastNotificationResponse()),
     subscribeToTaps,
   };
 }
