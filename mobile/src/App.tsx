@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -8,12 +8,14 @@ import { ThemedProvider } from './components/app/ThemedProvider';
 import { ErrorBoundary } from './components/ui';
 import { useAppStart } from './hooks/app/useAppStart';
 import { AppNavigation } from './navigation/AppNavigation';
+import { createLinkSource } from './navigation/linkSource';
 import type { DeviceServices } from './services/device';
 import { ServicesContext } from './services/ServicesContext';
 
 /** The splash screen stays up while this renders nothing. */
 export function App({ services }: { services: DeviceServices }): ReactElement | null {
   const isReady = useAppStart(services);
+  const [linkSource] = useState(() => createLinkSource(services.notifier));
   if (!isReady) return null;
   return (
     <ServicesContext value={services}>
@@ -23,7 +25,7 @@ export function App({ services }: { services: DeviceServices }): ReactElement | 
             <ThemedProvider>
               <ErrorBoundary>
                 <AccountProvider>
-                  <AppNavigation />
+                  <AppNavigation linkSource={linkSource} />
                 </AccountProvider>
               </ErrorBoundary>
             </ThemedProvider>

@@ -3,35 +3,32 @@ import * as Linking from 'expo-linking';
 import { useMemo, type ReactElement } from 'react';
 import { useTheme } from 'react-native-paper';
 
-import { useServices } from '../services/ServicesContext';
 import type { AppTheme } from '../styles/theme';
-import { RootStack } from './RootStack';
+import type { LinkSource } from './linkSource';
+import { RootStack, useHasProfile } from './RootStack';
 
 const Navigation = createStaticNavigation(RootStack);
 
-export function AppNavigation(): ReactElement {
-  const { notifier } = useServices();
+export function AppNavigation({ linkSource }: { linkSource: LinkSource }): ReactElement {
   const theme = useTheme<AppTheme>();
+  const hasProfile = useHasProfile();
   const linking = useMemo(
     () => ({
+      ...linkSource,
       enabled: true,
       prefixes: ['deskmate://', Linking.createURL('/')],
       // A linked screen opens above the tabs, so that Back always has a destination.
       config: { initialRouteName: 'Tabs' as const },
-      // The navigator drops a link that `subscribe` reports before the first screen has mounted.
-      getInitialURL: () => notifier.takeLaunchUrl() ?? Linking.getInitialURL(),
-      subscribe: (openUrl: (url: string) => void) => {
-        const linkSubscription = Linking.addEventListener('url', ({ url }) => openUrl(url));
-        const unsubscribeFromTaps = notifier.subscribeToTaps(openUrl);
-        return () => {
-          linkSubscription.remove();
-          unsubscribeFromTaps();
-        };
-      },
     }),
-    [notifier],
+    [linkSource],
   );
   return (
-    <Navigation theme={theme.navigation} linking={linking} documentTitle={{ enabled: false }} />
+    <Navigation
+      // A new navigator after Profile Setup opens the link that has waited for it.
+      key={String(hasProfile)}
+      theme={theme.navigation}
+      linking={linking}
+      documentTitle={{ enabled: false }}
+    />
   );
 }

@@ -25,7 +25,7 @@ function useNeedsProfile(): boolean {
   return useAuthStore((state) => state.user?.isProfileComplete === false);
 }
 
-function useHasProfile(): boolean {
+export function useHasProfile(): boolean {
   return useAuthStore((state) => state.user?.isProfileComplete === true);
 }
 
