@@ -27,6 +27,7 @@ export function createStandInNotifier(controls: DevControls): StandInNotifier {
     },
     getPermission,
     openSettings: async () => controls.recordCall('notifier.openSettings'),
+    openExactAlarmSettings: async () => controls.recordCall('notifier.openExactAlarmSettings'),
     schedule(notification) {
       controls.recordCall('notifier.schedule', notification);
       pending.set(notification.id, notification);

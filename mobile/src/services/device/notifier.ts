@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { t } from 'i18next';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import type { AppLifecycle } from './appLifecycle';
 
@@ -27,6 +27,8 @@ export interface Notifier {
   getPermission(): Promise<NotificationPermission>;
   /** Opens the app's page in the system settings, where a denied permission can be granted. */
   openSettings(): Promise<void>;
+  /** Opens Android's "Alarms & reminders" setting. Null where notifications are always exact. */
+  openExactAlarmSettings: (() => Promise<void>) | null;
   schedule(notification: LocalNotification): Promise<void>;
   /** Removes the notification, whether pending or delivered. An unknown `id` is ignored. */
   cancel(id: string): Promise<void>;
@@ -36,6 +38,8 @@ export interface Notifier {
   /** Reports the `url` of each notification that is tapped while the app runs. */
   subscribeToTaps(listener: (url: string) => void): () => void;
 }
+
+const ANDROID_12_API_LEVEL = 31;
 
 function toPermission(
   response: Notifications.NotificationPermissionsStatus,
@@ -122,6 +126,10 @@ export function createNotifier(appLifecycle: AppLifecycle): Notifier {
     },
     getPermission,
     openSettings: () => Linking.openSettings(),
+    openExactAlarmSettings:
+      Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL
+        ? () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')
+        : null,
     schedule,
     async cancel(id) {
       await Notifications.cancelScheduledNotificationAsync(id);
