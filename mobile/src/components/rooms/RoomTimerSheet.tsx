@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ActiveTimer } from '../../domain/timer/activeTimer';
@@ -7,6 +7,7 @@ import { useFocusSetup } from '../../hooks/timer/useFocusSetup';
 import { useTimerClock } from '../../hooks/timer/useTimerClock';
 import { useTimerControls } from '../../hooks/timer/useTimerControls';
 import { useTimerLabels } from '../../hooks/timer/useTimerLabels';
+import { useTimerStore } from '../../store/timerStore';
 import { ClockText } from '../timer/ClockText';
 import { EndTimerDialog } from '../timer/EndTimerDialog';
 import { NoiseControls } from '../timer/NoiseControls';
@@ -24,6 +25,14 @@ interface RoomTimerSheetProps {
 /** Starts the user's own focus timer, or controls the one that is running. */
 export function RoomTimerSheet({ onClose }: RoomTimerSheetProps): ReactElement {
   const timer = useActiveTimer();
+  // Otherwise the sheet would offer a new session as soon as the Summary is closed.
+  useEffect(
+    () =>
+      useTimerStore.subscribe((state, previousState) => {
+        if (previousState.activeTimer && !state.activeTimer) onClose();
+      }),
+    [onClose],
+  );
   return timer ? (
     <RunningSheet timer={timer} onClose={onClose} />
   ) : (

@@ -28,16 +28,18 @@ export function Banner({
   return (
     <Row role="alert" gap="sm" style={[styles.banner, { backgroundColor: fill }]}>
       <Icon name={icon} size={18} tint={content} />
-      <Text variant="captionStrong" style={[styles.message, { color: content }]}>
-        {message}
-      </Text>
-      {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <Text variant="captionStrong" style={[styles.actionLabel, { color: content }]}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      <Row fill wrap style={styles.body}>
+        <Text variant="captionStrong" style={[styles.message, { color: content }]}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable onPress={action.onPress} style={styles.action}>
+            <Text variant="captionStrong" style={[styles.actionLabel, { color: content }]}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </Row>
     </Row>
   );
 }
@@ -52,13 +54,13 @@ export function OfflineBanner({ message }: { message?: string }): ReactElement |
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: 14, borderRadius: radius.field },
-  message: { flex: 1, paddingVertical: 10 },
+  body: { columnGap: spacing.md },
+  // The action wraps to its own line where it would leave the message less than this basis.
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 170, paddingVertical: 10 },
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
-    maxWidth: '40%',
     justifyContent: 'center',
-    paddingLeft: spacing.xs,
   },
-  actionLabel: { textDecorationLine: 'underline', textAlign: 'right' },
+  actionLabel: { textDecorationLine: 'underline' },
 });

@@ -5,6 +5,7 @@ import { Snackbar } from 'react-native-paper';
 
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { hideToast, useToastStore } from '../../store/toastStore';
+import { darkPalette } from '../../styles/palette';
 import { radius } from '../../styles/tokens';
 
 /** Clears the tab bar and a screen's footer button. */
@@ -34,5 +35,11 @@ export function ToastHost(): ReactElement | null {
 
 const styles = StyleSheet.create({
   position: { position: 'absolute', inset: 0, bottom: BOTTOM_OFFSET, pointerEvents: 'box-none' },
-  toast: { borderRadius: radius.field, marginHorizontal: 12 },
+  // The outline separates a dark toast from the screens that are dark in either theme.
+  toast: {
+    borderRadius: radius.field,
+    marginHorizontal: 12,
+    borderWidth: 1,
+    borderColor: darkPalette.inactive,
+  },
 });
