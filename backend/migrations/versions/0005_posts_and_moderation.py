@@ -87,6 +87,8 @@ def upgrade() -> None:
     # With the default of 100, the planner takes every rare word to be in 0.5% of the posts, and
     # walks the whole feed for it instead of using the GIN index.
     op.execute("ALTER TABLE posts ALTER COLUMN search_vector SET STATISTICS 1000")
+    # Keeps the search vector of a typical post in its row, uncompressed, where a scan reads it.
+    op.execute("ALTER TABLE posts SET (toast_tuple_target = 4080)")
     op.create_table(
         "reports",
         sa.Column("id", sa.Uuid(), nullable=False),
