@@ -59,6 +59,7 @@ export function useTimerNavigation(): void {
 
   useEffect(() => {
     // A function action would get the innermost state, which is the tabs' while minimised.
-    if (endedTimerId) navigation?.dispatch(openSummary(navigation.getRootState()));
+    const rootState = endedTimerId && navigation?.getRootState();
+    if (rootState) navigation?.dispatch(openSummary(rootState));
   }, [endedTimerId, navigation]);
 }
