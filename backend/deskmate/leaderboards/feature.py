@@ -4,7 +4,7 @@ from deskmate.feature import Feature
 from deskmate.leaderboards import totals
 from deskmate.leaderboards.router import router
 from deskmate.sync.signals import SessionsStored
-from deskmate.users.signals import ProfileUpdated, UserReinstated, UserSuspended
+from deskmate.users.signals import ProfileUpdated, UserDeleting, UserReinstated, UserSuspended
 
 feature = Feature(
     routers=[router],
@@ -13,6 +13,7 @@ feature = Feature(
         Hook(ProfileUpdated, totals.apply_profile_update),
         Hook(UserSuspended, totals.apply_suspension_change),
         Hook(UserReinstated, totals.apply_suspension_change),
+        Hook(UserDeleting, totals.delete_user_totals),
     ],
     jobs=[Job(totals.delete_past_weeks, interval_seconds=3600)],
 )

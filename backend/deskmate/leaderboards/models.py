@@ -29,11 +29,27 @@ class RankingCandidate(Table, table=True):
 class WeeklyFocusTotal(Table, table=True):
     __tablename__ = "weekly_focus_totals"
     __table_args__ = (
-        Index(None, "week_start", "focus_minutes", postgresql_where=text("NOT is_hidden")),
+        Index(
+            "ix_weekly_focus_totals_ranking",
+            "week_start",
+            text("focus_minutes DESC"),
+            "user_id",
+            postgresql_where=text("NOT is_hidden"),
+        ),
     )
 
     user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", primary_key=True)
     week_start: date = Field(primary_key=True)
     focus_minutes: int
-    # A copy of "hides from rankings or is suspended", so that a rank is counted in the index alone.
+    # A copy of "hides from rankings or is suspended", so that the index holds only ranked users.
     is_hidden: bool
+
+
+class WeeklyFocusCount(Table, table=True):
+    """How many totals that are not hidden have `focus_minutes`. A rank sums the higher rows."""
+
+    __tablename__ = "weekly_focus_counts"
+
+    week_start: date = Field(primary_key=True)
+    focus_minutes: int = Field(primary_key=True)
+    user_count: int

@@ -2,7 +2,7 @@
 
 from bisect import bisect_left
 from collections import Counter
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping
 from datetime import date, datetime, timedelta
 from typing import Any, NamedTuple
 from uuid import UUID
@@ -14,20 +14,20 @@ from sqlalchemy import (
     literal,
     or_,
     select,
-    update,
 )
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col
 
 from deskmate.core.context import Context
-from deskmate.leaderboards.models import RankingCandidate, WeeklyFocusTotal
+from deskmate.leaderboards.counts import TOTAL_COLUMNS, TotalRows, update_counts
+from deskmate.leaderboards.models import RankingCandidate, WeeklyFocusCount, WeeklyFocusTotal
 from deskmate.leaderboards.weeks import get_current_week_start, get_week_start, get_week_start_time
 from deskmate.sync.models import FocusSession
 from deskmate.sync.queries import CREDITED_SECONDS
 from deskmate.sync.row_store import select_rows_by_ids
 from deskmate.sync.signals import SessionsStored
 from deskmate.users.models import User
-from deskmate.users.signals import ProfileUpdated, UserReinstated, UserSuspended
+from deskmate.users.signals import ProfileUpdated, UserDeleting, UserReinstated, UserSuspended
 
 MAX_CLOCK_SKEW = timedelta(minutes=5)
 
@@ -64,7 +64,9 @@ async def update_totals(context: Context, signal: SessionsStored) -> None:
     for session in remove_overlapping_sessions(sessions):
         week_start = get_week_start(session.started_at, context.settings.leaderboard_time_zone)
         seconds_by_week[week_start] += session.credited_seconds
-    await _replace_totals(context, user_id=signal.user_id, seconds_by_week=seconds_by_week)
+    # Rounds half up, as the app's statistics do.
+    minutes_by_week = {week: (seconds + 30) // 60 for week, seconds in seconds_by_week.items()}
+    await replace_totals(context, user_id=signal.user_id, minutes_by_week=minutes_by_week)
 
 
 async def _add_candidates(context: Context, signal: SessionsStored) -> None:
@@ -100,27 +102,38 @@ async def _list_candidates(context: Context, *, user_id: UUID) -> list[CreditedS
     return [CreditedSession(*row) for row in result]
 
 
-async def _replace_totals(
-    context: Context, *, user_id: UUID, seconds_by_week: Counter[date]
+async def replace_totals(
+    context: Context, *, user_id: UUID, minutes_by_week: Mapping[date, int]
 ) -> None:
-    await context.execute(delete(WeeklyFocusTotal).where(col(WeeklyFocusTotal.user_id) == user_id))
-    # Rounds half up, as the app's statistics do.
-    totals = [
-        {"user_id": user_id, "week_start": week_start, "focus_minutes": (seconds + 30) // 60}
-        for week_start, seconds in seconds_by_week.items()
-    ]
-    if totals:
-        await context.execute(
-            insert(WeeklyFocusTotal).values(is_hidden=_select_is_hidden(user_id)), totals
+    """The only writer of current totals. The caller holds the lock on the user's row."""
+    # Past weeks are left to `delete_past_weeks`, which could otherwise deadlock with this.
+    current_week_start = get_current_week_start(context)
+    removed = await context.execute(
+        delete(WeeklyFocusTotal)
+        .where(
+            col(WeeklyFocusTotal.user_id) == user_id,
+            col(WeeklyFocusTotal.week_start) >= current_week_start,
         )
+        .returning(*TOTAL_COLUMNS)
+    )
+    totals = [
+        {"user_id": user_id, "week_start": week_start, "focus_minutes": focus_minutes}
+        for week_start, focus_minutes in minutes_by_week.items()
+        if week_start >= current_week_start
+    ]
+    added: TotalRows = []
+    if totals:
+        statement = insert(WeeklyFocusTotal).values(is_hidden=_select_is_hidden(user_id))
+        added = await context.execute(statement.returning(*TOTAL_COLUMNS), totals)
+    await update_counts(context, removed=removed, added=added)
 
 
 async def _copy_visibility(context: Context, *, user_id: UUID) -> None:
-    await context.execute(
-        update(WeeklyFocusTotal)
-        .where(col(WeeklyFocusTotal.user_id) == user_id)
-        .values(is_hidden=_select_is_hidden(user_id))
+    totals = await context.execute(
+        select(*TOTAL_COLUMNS).where(col(WeeklyFocusTotal.user_id) == user_id)
     )
+    minutes_by_week = {total.week_start: total.focus_minutes for total in totals}
+    await replace_totals(context, user_id=user_id, minutes_by_week=minutes_by_week)
 
 
 async def apply_profile_update(context: Context, signal: ProfileUpdated) -> None:
@@ -131,12 +144,19 @@ async def apply_suspension_change(context: Context, signal: UserSuspended | User
     await _copy_visibility(context, user_id=signal.user_id)
 
 
-async def delete_past_weeks(context: Context) -> None:
+async def delete_user_totals(context: Context, signal: UserDeleting) -> None:
+    """The foreign key's cascade would leave the totals counted in `WeeklyFocusCount`."""
+    # The row lock keeps a concurrent sync from adding a total before the user is deleted.
     await context.execute(
-        delete(WeeklyFocusTotal).where(
-            col(WeeklyFocusTotal.week_start) < get_current_week_start(context)
-        )
+        select(col(User.id)).where(col(User.id) == signal.user_id).with_for_update(key_share=True)
     )
+    await replace_totals(context, user_id=signal.user_id, minutes_by_week={})
+
+
+async def delete_past_weeks(context: Context) -> None:
+    week_start = get_current_week_start(context)
+    for model in (WeeklyFocusTotal, WeeklyFocusCount):
+        await context.execute(delete(model).where(col(model.week_start) < week_start))
     await context.execute(
         delete(RankingCandidate).where(
             col(RankingCandidate.created_at) < get_week_start_time(context) - MAX_CLOCK_SKEW

@@ -1,32 +1,38 @@
-"""Scores every other learner against the viewer, in PostgreSQL."""
+"""Lists other learners by their score against the viewer."""
 
+from dataclasses import dataclass
 from functools import lru_cache
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Text, Uuid, any_, bindparam, case, select
+from sqlalchemy import ColumnElement, bindparam, select
 from sqlmodel import col
 
 from deskmate.auth.schemas import AuthenticatedUser
 from deskmate.core.context import Context
 from deskmate.core.pagination import Page, PageRequest, Paginator
 from deskmate.core.schemas import Schema
-from deskmate.partners.profiles import (
-    IS_SAME_SCHOOL,
-    VIEWER_ID,
-    build_viewer_parameters,
-    list_public_profiles,
-)
+from deskmate.partners.profiles import IS_SAME_SCHOOL, VIEWER_ID, list_public_profiles
 from deskmate.partners.queries import is_user_visible
 from deskmate.partners.schemas import Match, MatchFilters
+from deskmate.partners.traits import (
+    TraitCounts,
+    build_candidate_sets,
+    build_score,
+    build_trait_parameters,
+    build_traits,
+    contains_element,
+    count_traits,
+)
 from deskmate.users.models import User
 
-SHARED_EXAM_POINTS = 3
-SAME_GRADE_POINTS = 2
-SAME_SCHOOL_POINTS = 2
-SHARED_INTEREST_POINTS = 1
-
 STATEMENT_CACHE_SIZE = 256
+
+_FILTER_CONDITIONS = {
+    "grade": col(User.grade) == bindparam("grade"),
+    "interest": contains_element(col(User.interests), "interest"),
+    "exam_id": contains_element(col(User.target_exam_ids), "exam_id"),
+    "same_school": IS_SAME_SCHOOL,
+}
 
 
 class _UserScore(Schema):
@@ -34,71 +40,55 @@ class _UserScore(Schema):
     score: int
 
 
-def _has_exam(parameter_name: str) -> ColumnElement[bool]:
-    return bindparam(parameter_name, type_=Uuid) == any_(col(User.target_exam_ids))
+@dataclass(frozen=True)
+class _Search:
+    """Scores a subset of the users. No other user scores more than `max_excluded_score`."""
 
-
-def _has_interest(parameter_name: str) -> ColumnElement[bool]:
-    return bindparam(parameter_name, type_=Text) == any_(col(User.interests))
-
-
-_FILTER_CONDITIONS = {
-    "grade": col(User.grade) == bindparam("grade"),
-    "interest": _has_interest("interest"),
-    "exam_id": _has_exam("exam_id"),
-    "same_school": IS_SAME_SCHOOL,
-}
-
-
-def _award_points(condition: ColumnElement[bool], points: int) -> ColumnElement[int]:
-    """A comparison with NULL awards nothing, so empty grades and schools never match."""
-    return case((condition, points), else_=0)
-
-
-def _build_score(*, exam_count: int, interest_count: int) -> ColumnElement[int]:
-    # One `= ANY` test per value is several times faster than intersecting arrays in a subquery.
-    score = _award_points(col(User.grade) == bindparam("viewer_grade"), SAME_GRADE_POINTS)
-    score += _award_points(IS_SAME_SCHOOL, SAME_SCHOOL_POINTS)
-    for index in range(exam_count):
-        score += _award_points(_has_exam(f"viewer_exam_{index}"), SHARED_EXAM_POINTS)
-    for index in range(interest_count):
-        score += _award_points(_has_interest(f"viewer_interest_{index}"), SHARED_INTEREST_POINTS)
-    return score
-
-
-def _build_score_parameters(context: Context, *, viewer: AuthenticatedUser) -> dict[str, Any]:
-    return {
-        **build_viewer_parameters(context, viewer=viewer),
-        "viewer_grade": viewer.grade,
-        **{f"viewer_exam_{index}": exam for index, exam in enumerate(viewer.target_exam_ids)},
-        **{f"viewer_interest_{index}": tag for index, tag in enumerate(viewer.interests)},
-    }
+    paginator: Paginator[_UserScore]
+    max_excluded_score: int
 
 
 @lru_cache(STATEMENT_CACHE_SIZE)
-def _build_paginator(
-    *, exam_count: int, interest_count: int, filter_names: tuple[str, ...]
-) -> Paginator[_UserScore]:
-    score = _build_score(exam_count=exam_count, interest_count=interest_count)
-    statement = select(col(User.id), score.label("score")).where(
-        *(_FILTER_CONDITIONS[name] for name in filter_names),
-        col(User.id) != VIEWER_ID,
-        is_user_visible(viewer_id=VIEWER_ID),
-    )
-    return Paginator(_UserScore, statement, order_by=[score, col(User.id)], descending=True)
+def _build_searches(trait_counts: TraitCounts, filter_names: tuple[str, ...]) -> list[_Search]:
+    """Return searches over ever larger subsets. The last one scores every user."""
+    traits = build_traits(trait_counts)
+    score = build_score(traits)
+
+    def build_paginator(*conditions: ColumnElement[bool]) -> Paginator[_UserScore]:
+        statement = select(col(User.id), score.label("score")).where(
+            *conditions,
+            *(_FILTER_CONDITIONS[name] for name in filter_names),
+            col(User.id) != VIEWER_ID,
+            is_user_visible(viewer_id=VIEWER_ID),
+        )
+        return Paginator(_UserScore, statement, order_by=[score, col(User.id)], descending=True)
+
+    searches = [
+        _Search(build_paginator(candidates.condition), candidates.max_excluded_score)
+        for candidates in build_candidate_sets(traits)
+    ]
+    return [*searches, _Search(build_paginator(), max_excluded_score=0)]
+
+
+async def _fetch_scores(
+    context: Context, *, viewer: AuthenticatedUser, filters: MatchFilters, page: PageRequest
+) -> Page[_UserScore]:
+    filter_values = filters.model_dump(exclude_defaults=True, by_alias=False)
+    parameters = {"viewer_id": viewer.id, **build_trait_parameters(viewer), **filter_values}
+    for search in _build_searches(count_traits(viewer), tuple(filter_values)):
+        scored_page = await search.paginator.fetch_page(context, page, parameters)
+        # A full page that outscores every excluded user is the page that a full scan returns.
+        if scored_page.next_cursor and scored_page.items[-1].score > search.max_excluded_score:
+            break
+    return scored_page
 
 
 async def list_matches(
     context: Context, *, viewer: AuthenticatedUser, filters: MatchFilters, page: PageRequest
 ) -> Page[Match]:
-    filter_values = filters.model_dump(exclude_defaults=True, by_alias=False)
-    paginator = _build_paginator(
-        exam_count=len(viewer.target_exam_ids),
-        interest_count=len(viewer.interests),
-        filter_names=tuple(filter_values),
-    )
-    parameters = _build_score_parameters(context, viewer=viewer) | filter_values
-    scored_page = await paginator.fetch_page(context, page, parameters)
+    if not any(count_traits(viewer)):
+        return Page(items=[], next_cursor=None)
+    scored_page = await _fetch_scores(context, viewer=viewer, filters=filters, page=page)
 
     # Zero scores are dropped here, because a WHERE condition would score every user twice.
     scores = {item.id: item.score for item in scored_page.items if item.score > 0}
@@ -110,11 +100,8 @@ async def list_matches(
 
 
 async def get_score(context: Context, *, viewer: AuthenticatedUser, user_id: UUID) -> int:
-    score = _build_score(
-        exam_count=len(viewer.target_exam_ids), interest_count=len(viewer.interests)
-    )
+    score = build_score(build_traits(count_traits(viewer)))
     result = await context.execute(
-        select(score).where(col(User.id) == user_id),
-        _build_score_parameters(context, viewer=viewer),
+        select(score).where(col(User.id) == user_id), build_trait_parameters(viewer)
     )
     return int(result.scalar_one())

@@ -82,9 +82,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "week_start", name=op.f("pk_weekly_focus_totals")),
     )
     op.create_index(
-        op.f("ix_weekly_focus_totals_week_start_focus_minutes"),
+        "ix_weekly_focus_totals_ranking",
         "weekly_focus_totals",
-        ["week_start", "focus_minutes"],
+        ["week_start", sa.literal_column("focus_minutes DESC"), "user_id"],
         unique=False,
         postgresql_where=sa.text("NOT is_hidden"),
     )
@@ -175,9 +175,27 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", "session_id", name=op.f("pk_ranking_candidates")),
     )
+    op.create_table(
+        "weekly_focus_counts",
+        sa.Column("week_start", sa.Date(), nullable=False),
+        sa.Column("focus_minutes", sa.Integer(), nullable=False),
+        sa.Column("user_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("week_start", "focus_minutes", name=op.f("pk_weekly_focus_counts")),
+    )
+    op.create_index(
+        op.f("ix_users_target_exam_ids"), "users", ["target_exam_ids"], postgresql_using="gin"
+    )
+    op.create_index(op.f("ix_users_grade"), "users", ["grade"])
+    op.create_index(op.f("ix_users_school_key"), "users", ["school_key"])
+    op.create_index(op.f("ix_users_interests"), "users", ["interests"], postgresql_using="gin")
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_users_interests"), table_name="users")
+    op.drop_index(op.f("ix_users_school_key"), table_name="users")
+    op.drop_index(op.f("ix_users_grade"), table_name="users")
+    op.drop_index(op.f("ix_users_target_exam_ids"), table_name="users")
+    op.drop_table("weekly_focus_counts")
     op.drop_table("ranking_candidates")
     op.drop_table("co_study_members")
     op.drop_table("co_study_invitations")

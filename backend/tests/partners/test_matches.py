@@ -1,4 +1,5 @@
 import asyncio
+from random import Random
 from uuid import UUID
 
 import pytest
@@ -154,3 +155,44 @@ async def test_sql_score_equals_the_formula(create_user, open_context):
         asyncio.run_coroutine_threadsafe(check, loop).result()
 
     await asyncio.to_thread(check_example)
+
+
+async def list_all_matches(account, *, limit):
+    matches, parameters = [], {"limit": limit}
+    while True:
+        page = (await account.client.get(MATCHES, params=parameters)).json()
+        matches += [(item["score"], UUID(item["user"]["id"])) for item in page["items"]]
+        if page["nextCursor"] is None:
+            return matches
+        parameters["cursor"] = page["nextCursor"]
+
+
+def generate_profile(generator):
+    return {
+        "grade": generator.choice([None, Grade.GRADE_12, Grade.YEAR_1]),
+        "school": generator.choice([None, "Riverside", "Northgate"]),
+        "target_exam_ids": generator.sample(EXAM_IDS[:4], generator.randint(0, 2)),
+        "interests": generator.sample(list(Interest)[:6], generator.randint(0, 5)),
+    }
+
+
+@pytest.mark.parametrize(
+    "viewer_profile",
+    [
+        {"target_exam_ids": [GAOKAO, CET_6], "grade": Grade.YEAR_1, "school": "Riverside"},
+        {"target_exam_ids": [GAOKAO], "grade": Grade.YEAR_1, "school": None},
+        {"target_exam_ids": [], "grade": Grade.YEAR_1, "school": None},
+        {"target_exam_ids": [], "grade": None, "school": None},
+    ],
+)
+async def test_small_pages_follow_the_order_of_the_formula(create_user, viewer_profile):
+    viewer_profile = {**viewer_profile, "interests": list(Interest)[:4]}
+    viewer = await create_user(**viewer_profile)
+    generator = Random(1)
+    expected = []
+    for profile in (generate_profile(generator) for _ in range(30)):
+        other = await create_user(**profile)
+        if score := calculate_score(viewer_profile, profile):
+            expected.append((score, other.id))
+
+    assert await list_all_matches(viewer, limit=2) == sorted(expected, reverse=True)
