@@ -96,8 +96,8 @@ test('feed states', async ({ openApp }) => {
   await page.getByRole('radio', { name: 'My posts' }).click();
   await expect(page.getByText('Your study diary starts here')).toBeVisible();
   await captureScreen(page, 'notes-empty');
-  await page.route('**/posts?*', () => undefined, { times: 1 });
-  await page.getByRole('radio', { name: 'All' }).click();
+  await page.route(/\/posts\?categoryId=/, () => undefined, { times: 1 });
+  await page.getByRole('radio', { name: 'Study diaries' }).click();
   await captureScreen(page, 'notes-loading');
   await runDevAction(page, 'setOffline', true);
   await page.getByRole('radio', { name: 'My posts' }).click();
