@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useHasSessions } from '../../hooks/home/useHasSessions';
+import { useIsHistoryDownloading } from '../../hooks/sync/useIsHistoryDownloading';
 import { createStyles } from '../../styles/createStyles';
 import { FocusTree } from '../illustrations/FocusTree';
 import { Button, Card, Column, Row, Text } from '../ui';
@@ -13,7 +14,8 @@ export function FirstSessionCard(): ReactElement | null {
   const navigation = useNavigation();
   const styles = useStyles();
   const hasSessions = useHasSessions();
-  if (hasSessions !== false) return null;
+  const isHistoryDownloading = useIsHistoryDownloading();
+  if (hasSessions !== false || isHistoryDownloading) return null;
   return (
     <Card style={styles.card}>
       <Row gap="sm">

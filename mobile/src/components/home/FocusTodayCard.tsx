@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useTodayCreditedSeconds } from '../../hooks/sessions/useTodayCreditedSeconds';
+import { useIsHistoryDownloading } from '../../hooks/sync/useIsHistoryDownloading';
 import { usePalette } from '../../styles/theme';
 import { Card, Column, Icon, ProgressBar, ProgressRing, Row, Text } from '../ui';
 
@@ -17,7 +18,10 @@ export function FocusTodayCard(): ReactElement {
   const palette = usePalette();
   const { width, fontScale } = useWindowDimensions();
   const goal = useCurrentUser().dailyGoalMinutes;
-  const minutes = Math.round((useTodayCreditedSeconds() ?? 0) / 60);
+  const seconds = useTodayCreditedSeconds();
+  const isHistoryDownloading = useIsHistoryDownloading();
+  const isLoading = seconds === undefined || (seconds === 0 && isHistoryDownloading);
+  const minutes = Math.round((seconds ?? 0) / 60);
   const isGoalReached = minutes >= goal;
   const hasRing = width / fontScale >= MIN_RING_WINDOW_WIDTH;
   const progressProps = {
@@ -26,7 +30,7 @@ export function FocusTodayCard(): ReactElement {
   };
   return (
     <Card
-      aria-label={t('home.focusSummary', { minutes, goal })}
+      aria-label={isLoading ? t('home.focusToday') : t('home.focusSummary', { minutes, goal })}
       style={styles.card}
       onPress={() => navigation.navigate('Statistics')}
     >
@@ -39,7 +43,7 @@ export function FocusTodayCard(): ReactElement {
       <Row gap="xs">
         <Column fill>
           <Text variant="metric">
-            {minutes}
+            {isLoading ? '–' : minutes}
             <Text variant="captionStrong" color="textSecondary" style={styles.unit}>
               {' '}
               {t('home.minutesUnit')}

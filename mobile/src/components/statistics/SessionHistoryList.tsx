@@ -8,12 +8,14 @@ import type { HistoryDay, HistorySession } from '../../domain/statistics/session
 import { useStartFocusAction } from '../../hooks/statistics/useStartFocusAction';
 import { useStatisticsFormatters } from '../../hooks/statistics/useStatisticsFormatters';
 import { useSessionHistory } from '../../hooks/statistics/useStatisticsQueries';
+import { useIsHistoryDownloading } from '../../hooks/sync/useIsHistoryDownloading';
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import { spacing } from '../../styles/tokens';
 import { FocusTree } from '../illustrations/FocusTree';
 import {
   Column,
   EmptyState,
+  ListSkeleton,
   ListCard,
   QueryView,
   Row,
@@ -40,19 +42,26 @@ export function SessionHistoryList({
   const [dayCount, setDayCount] = useState(DAYS_PER_PAGE);
   const query = useSessionHistory(endDate, dayCount);
   const days = query.data ?? [];
+  const isHistoryDownloading = useIsHistoryDownloading();
 
   if (days.length === 0) {
     return (
       <ScrollContent>
         <QueryView query={query}>
-          {() => (
-            <EmptyState
-              illustration={<FocusTree size={104} />}
-              title={t(endDate ? 'sessionHistory.empty.beforeDate' : 'sessionHistory.empty.title')}
-              message={t('sessionHistory.empty.message')}
-              action={startFocusAction}
-            />
-          )}
+          {() =>
+            isHistoryDownloading ? (
+              <ListSkeleton />
+            ) : (
+              <EmptyState
+                illustration={<FocusTree size={104} />}
+                title={t(
+                  endDate ? 'sessionHistory.empty.beforeDate' : 'sessionHistory.empty.title',
+                )}
+                message={t('sessionHistory.empty.message')}
+                action={startFocusAction}
+              />
+            )
+          }
         </QueryView>
       </ScrollContent>
     );

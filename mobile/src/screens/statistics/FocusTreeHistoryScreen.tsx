@@ -24,6 +24,7 @@ import {
 } from '../../domain/statistics/dateRange';
 import { useStartFocusAction } from '../../hooks/statistics/useStartFocusAction';
 import { useTreeSummary } from '../../hooks/statistics/useStatisticsQueries';
+import { useIsHistoryDownloading } from '../../hooks/sync/useIsHistoryDownloading';
 import { useToday } from '../../hooks/ui/useToday';
 
 const RANGE_KINDS: CalendarRangeKind[] = ['day', 'week', 'month'];
@@ -37,6 +38,8 @@ export function FocusTreeHistoryScreen(): ReactElement {
   const query = useTreeSummary(range);
   const sessionIds = query.data?.sessionIds ?? [];
   const hasTrees = sessionIds.length > 0;
+  const isHistoryDownloading = useIsHistoryDownloading();
+  const skeleton = <Skeleton height={420} />;
 
   const shareButton = (
     <IconButton
@@ -68,14 +71,18 @@ export function FocusTreeHistoryScreen(): ReactElement {
         value={range.kind as CalendarRangeKind}
         onChange={(kind) => setRange(changeRangeKind(range, kind, today))}
       />
-      <QueryView query={query} skeleton={<Skeleton height={420} />}>
-        {(summary) => (
-          <Card hasPadding={false} style={styles.card}>
-            <RangeNavigator range={range} onChange={setRange} />
-            <TreeScene summary={summary} />
-            <TreeFigures summary={summary} />
-          </Card>
-        )}
+      <QueryView query={query} skeleton={skeleton}>
+        {(summary) =>
+          isHistoryDownloading && !hasTrees ? (
+            skeleton
+          ) : (
+            <Card hasPadding={false} style={styles.card}>
+              <RangeNavigator range={range} onChange={setRange} />
+              <TreeScene summary={summary} />
+              <TreeFigures summary={summary} />
+            </Card>
+          )
+        }
       </QueryView>
     </Screen>
   );

@@ -9,6 +9,7 @@ import { IconButton, ListSkeleton, QueryView, Screen, StackHeader } from '../../
 import { getCalendarRange, type DateRange } from '../../domain/statistics/dateRange';
 import type { ChartType } from '../../domain/statistics/rangeStatistics';
 import { useRangeStatistics } from '../../hooks/statistics/useStatisticsQueries';
+import { useIsHistoryDownloading } from '../../hooks/sync/useIsHistoryDownloading';
 import { useToday } from '../../hooks/ui/useToday';
 
 interface ChartSelection {
@@ -67,6 +68,8 @@ function StatisticsContent({ range, ...cardProps }: StatisticsContentProps): Rea
   const query = useRangeStatistics(range);
   // The details render after the chart, so that they never delay it.
   const details = useDeferredValue(query.data);
+  const isHistoryDownloading = useIsHistoryDownloading();
+  if (isHistoryDownloading && !query.data?.totalSeconds) return <ListSkeleton variant="cards" />;
   return (
     <>
       <QueryView query={query} skeleton={<ListSkeleton variant="cards" />}>
