@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CheckInReminderCard } from '../../components/reminders/CheckInReminderCard';
+import { ExactAlarmCard } from '../../components/reminders/ExactAlarmCard';
 import { NotificationPermissionBanner } from '../../components/reminders/NotificationPermissionBanner';
 import { ReminderSwitchRow } from '../../components/reminders/ReminderSwitchRow';
 import { ListCard, Screen, SectionHeader, StackHeader, Text } from '../../components/ui';
@@ -26,6 +27,7 @@ export function ReminderSettingsScreen(): ReactElement {
       <Text variant="caption" color="textSecondary">
         {t('reminders.focusNote')}
       </Text>
+      <ExactAlarmCard />
     </Screen>
   );
 }
