@@ -28,7 +28,8 @@ function SessionSummary({ timer }: { timer: Timer }): ReactElement {
   function closeSummary(): void {
     // A session that ended in a study room or while minimised leaves that screen open.
     const previousRouteName = navigation.getState()?.routes.at(-2)?.name;
-    if (previousRouteName !== 'Tabs' && !timer.coStudyId) navigation.goBack();
+    const { isInRoom } = useTimerStore.getState();
+    if (isInRoom || (previousRouteName !== 'Tabs' && !timer.coStudyId)) navigation.goBack();
     else
       navigation.dispatch(StackActions.popTo('Tabs', { screen: timer.todoId ? 'Todos' : 'Home' }));
   }
