@@ -92,7 +92,9 @@ export function CustomRangeSheet({
             <Text variant="small" color="textSecondary">
               {t(`statistics.customRange.${boundary}`)}
             </Text>
-            <Text variant="captionStrong">{formatDate(interval[boundary], 'dayMonthYearShort')}</Text>
+            <Text variant="captionStrong">
+              {formatDate(interval[boundary], 'dayMonthYearShort')}
+            </Text>
           </Touchable>
         ))}
       </Row>

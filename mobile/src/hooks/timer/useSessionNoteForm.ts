@@ -53,9 +53,7 @@ export function useSessionNoteForm(timer: Timer): SessionNoteForm {
   }, [saveSession, subscribe, timer]);
 
   // A note that was saved and then cleared equals the default, but must still be stored.
-  usePreventRemove(isEdited, ({ data }) =>
-    saveNote(() => navigation.dispatch(data.action)),
-  );
+  usePreventRemove(isEdited, ({ data }) => saveNote(() => navigation.dispatch(data.action)));
 
   return { control, saveNote };
 }
