@@ -7,8 +7,8 @@ from deskmate.account_data import service
 from deskmate.account_data.csv_export import build_sessions_csv
 from deskmate.account_data.json_export import build_json_export
 from deskmate.account_data.schemas import AccountExport
-from deskmate.auth.dependencies import CurrentUser
-from deskmate.core.dependencies import RequestContext
+from deskmate.auth.dependencies import CurrentUser, DetachedUser
+from deskmate.core.dependencies import AppResources, RequestContext
 from deskmate.core.errors import RateLimitedError
 from deskmate.core.rate_limits import RateLimit
 
@@ -45,5 +45,5 @@ async def export_sessions(
 
 
 @router.delete("", status_code=204)
-async def delete_account(context: RequestContext, user: CurrentUser) -> None:
-    await service.delete_account(context, user=user)
+async def delete_account(resources: AppResources, user: DetachedUser) -> None:
+    await service.delete_account(resources, user=user)

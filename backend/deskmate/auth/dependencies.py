@@ -6,7 +6,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from deskmate.auth.errors import AdminRequiredError
 from deskmate.auth.schemas import AuthenticatedUser
 from deskmate.auth.tokens import authenticate_token, decode_token
-from deskmate.core.dependencies import RequestContext
+from deskmate.core.dependencies import AppResources, RequestContext
 from deskmate.core.errors import UnauthorizedError
 from deskmate.users.models import Role
 
@@ -25,6 +25,17 @@ async def get_current_user(
 
 
 CurrentUser = Annotated[AuthenticatedUser, Depends(get_current_user)]
+
+
+async def get_detached_user(
+    resources: AppResources, credentials: BearerCredentials
+) -> AuthenticatedUser:
+    """Authenticate and release the connection, for a route that opens its own transactions."""
+    async with resources.open_context(autocommit=True) as context:
+        return await get_current_user(context, credentials)
+
+
+DetachedUser = Annotated[AuthenticatedUser, Depends(get_detached_user)]
 
 
 async def get_admin_user(user: CurrentUser) -> AuthenticatedUser:

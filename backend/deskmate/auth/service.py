@@ -104,6 +104,8 @@ async def set_suspension(context: Context, *, user_id: UUID, is_suspended: bool)
 
 async def delete_user(context: Context, *, user: AuthenticatedUser) -> None:
     """Delete the account. Foreign keys cascade to every row that belongs to it."""
+    # The lock stops the user from joining or liking anything that a hook has already handled.
+    await context.execute(select(col(User.id)).where(col(User.id) == user.id).with_for_update())
     await context.publish(UserDeleting(user.id))
     await revoke_user_tokens(context, user_id=user.id)
     await context.execute(delete(SignInCode).where(col(SignInCode.email) == user.email))

@@ -22,6 +22,6 @@ class UserReinstated:
 
 @dataclass(frozen=True)
 class UserDeleting:
-    """Published just before the user's row, and every row that references it, is deleted."""
+    """Published under the user's row lock, just before the row is deleted."""
 
     user_id: UUID

@@ -1,8 +1,14 @@
-from sqlalchemy import Uuid, func, select
+import asyncio
+from uuid import UUID
+
+from sqlalchemy import Uuid, func, select, text
 
 from deskmate.core.database import Table
+from deskmate.posts.likes import like_post
+from deskmate.posts.queries import lock_visible_post
 from tests.support.posts import create_comment, create_post, get_post, upload_image
 from tests.support.rows import build_session, build_todo
+from tests.support.sockets import wait_until
 
 
 async def list_columns_that_hold(open_context, user_id):
@@ -64,3 +70,29 @@ async def test_deletion_tells_the_users_other_devices(user, connect_socket):
     await user.client.delete("/me")
 
     assert await socket.receive("account:deleted") == {}
+
+
+async def test_deletion_does_not_deadlock_with_a_like_in_progress(
+    user, other_user, post, open_context
+):
+    post_id = UUID(post["id"])
+    await create_comment(other_user, post)
+
+    async def is_deletion_waiting():
+        async with open_context(autocommit=True) as context:
+            result = await context.execute(
+                text(
+                    "SELECT count(*) FROM pg_stat_activity "
+                    "WHERE datname = current_database() AND wait_event_type = 'Lock'"
+                )
+            )
+        return result.scalar_one() > 0
+
+    async with open_context() as context:
+        await lock_visible_post(context, viewer_id=other_user.id, post_id=post_id)
+        deletion = asyncio.create_task(other_user.client.delete("/me"))
+        await wait_until(is_deletion_waiting)
+        await like_post(context, user_id=other_user.id, post_id=post_id)
+
+    assert (await deletion).status_code == 204
+    assert (await get_post(user, post))["likes"] == 0
