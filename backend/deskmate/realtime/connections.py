@@ -3,11 +3,9 @@
 from collections.abc import Sequence
 from datetime import timedelta
 from functools import partial
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
-    ColumnElement,
     Text,
     any_,
     bindparam,
@@ -23,20 +21,22 @@ from sqlmodel import col
 
 from deskmate.auth.models import AuthToken
 from deskmate.core.context import Context
+from deskmate.core.errors import RateLimitedError
 from deskmate.realtime.models import SocketConnection
-from deskmate.realtime.signals import SocketConnected, SocketDisconnected
+from deskmate.realtime.signals import SocketDisconnected
 
 HEARTBEAT_INTERVAL_SECONDS = 15
 HEARTBEAT_TIMEOUT = timedelta(seconds=45)
 STALE_CONNECTION_BATCH_SIZE = 500
+MAX_SOCKETS_PER_USER = 10
 
 
-def has_open_socket(user_id_column: Any) -> ColumnElement[bool]:
-    """Build a condition that is true if the user has a socket on any worker."""
-    return exists().where(col(SocketConnection.user_id) == user_id_column)
+class TooManySocketsError(RateLimitedError):
+    code = "too_many_sockets"
+    message = f"An account can be connected on {MAX_SOCKETS_PER_USER} devices at a time"
 
 
-# Serialises one user's connects and disconnects, so that exactly one disconnect is the last.
+# Serialises one user's connects, so that concurrent ones cannot exceed the limit.
 _LOCK_USER_SOCKETS = select(
     func.pg_advisory_xact_lock(func.hashtextextended(bindparam("lock_name", type_=Text), 0))
 )
@@ -44,31 +44,30 @@ _INSERT_CONNECTION = insert(SocketConnection).values(heartbeat_at=func.now())
 _DELETE_CONNECTION = delete(SocketConnection).where(
     col(SocketConnection.id) == bindparam("socket_id")
 )
-_SELECT_HAS_OPEN_SOCKET = select(has_open_socket(bindparam("user_id")))
+_COUNT_SOCKETS = select(func.count()).where(col(SocketConnection.user_id) == bindparam("user_id"))
 
 
 async def add_connection(
     context: Context, *, socket_id: str, user_id: UUID, token_id: UUID
 ) -> None:
     await context.execute(_LOCK_USER_SOCKETS, {"lock_name": f"sockets:{user_id}"})
+    if await count_sockets(context, user_id=user_id) >= MAX_SOCKETS_PER_USER:
+        raise TooManySocketsError
     await context.execute(
         _INSERT_CONNECTION, {"id": socket_id, "user_id": user_id, "token_id": token_id}
     )
-    await context.publish(SocketConnected(user_id, socket_id))
 
 
 async def remove_connection(context: Context, *, socket_id: str, user_id: UUID) -> None:
-    await context.execute(_LOCK_USER_SOCKETS, {"lock_name": f"sockets:{user_id}"})
-    result = await context.execute(_DELETE_CONNECTION, {"socket_id": socket_id})
-    if result.rowcount == 0:
-        return
-    is_connected = await is_user_connected(context, user_id=user_id)
-    await context.publish(SocketDisconnected(user_id, socket_id, is_last_socket=not is_connected))
+    """Publish even if the row is gone, as after an account's deletion: hooks are idempotent."""
+    await context.execute(_DELETE_CONNECTION, {"socket_id": socket_id})
+    await context.publish(SocketDisconnected(user_id, socket_id))
 
 
-async def is_user_connected(context: Context, *, user_id: UUID) -> bool:
-    result = await context.execute(_SELECT_HAS_OPEN_SOCKET, {"user_id": user_id})
-    return bool(result.scalar_one())
+async def count_sockets(context: Context, *, user_id: UUID) -> int:
+    """Count the user's open sockets on all workers."""
+    result = await context.execute(_COUNT_SOCKETS, {"user_id": user_id})
+    return int(result.scalar_one())
 
 
 async def close_sockets(context: Context, *, token_ids: Sequence[UUID]) -> None:

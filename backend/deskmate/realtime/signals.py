@@ -3,15 +3,8 @@ from uuid import UUID
 
 
 @dataclass(frozen=True)
-class SocketConnected:
-    user_id: UUID
-    socket_id: str
-
-
-@dataclass(frozen=True)
 class SocketDisconnected:
     """Also published, by a surviving worker, for the sockets of a worker that died."""
 
     user_id: UUID
     socket_id: str
-    is_last_socket: bool

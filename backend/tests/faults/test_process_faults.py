@@ -10,7 +10,7 @@ import httpx
 import pytest
 from sqlalchemy import text
 
-from deskmate.realtime.connections import is_user_connected
+from deskmate.realtime.connections import count_sockets
 from dev.processes import run_processes
 from dev.users import DEFAULT_PASSWORD
 from tests.support.rows import build_session, build_todo, sync_rows
@@ -85,7 +85,7 @@ async def test_sigterm_closes_sockets_and_finishes_requests(
     assert (await upload).status_code == 200
     assert '"level": "ERROR"' not in worker.log_path.read_text()
     async with open_context() as context:
-        assert not await is_user_connected(context, user_id=other_user.id)
+        assert await count_sockets(context, user_id=other_user.id) == 0
 
 
 async def test_log_is_json_with_request_ids_and_no_secrets(workers, user, connect_socket):

@@ -4,7 +4,7 @@ import pytest
 from sqlalchemy import func, update
 
 from deskmate.presence.service import clear_expired_focus, set_room_presence
-from deskmate.realtime.connections import is_user_connected, remove_stale_connections
+from deskmate.realtime.connections import count_sockets, remove_stale_connections
 from deskmate.realtime.models import SocketConnection
 from tests.support.partners import block, follow, list_nicknames
 from tests.support.sockets import wait_until
@@ -100,7 +100,7 @@ async def test_locked_phone_keeps_its_status_until_the_session_ends(
 ):
     async def is_disconnected():
         async with open_context() as context:
-            return not await is_user_connected(context, user_id=user.id)
+            return await count_sockets(context, user_id=user.id) == 0
 
     await follow(other_user, user)
     await socket.call(EVENT, {"isFocusing": True, "lockedSeconds": 600})
