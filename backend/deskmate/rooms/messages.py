@@ -31,6 +31,7 @@ _MESSAGES = Paginator(
     RoomMessageResponse,
     _select_messages.where(
         col(RoomMessage.room_id) == bindparam("room_id"),
+        col(User.suspended_at).is_(None),
         exclude_blocked_users(col(RoomMessage.user_id), viewer_id=bindparam("viewer_id")),
     ),
     order_by=[col(RoomMessage.sequence)],

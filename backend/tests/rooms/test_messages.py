@@ -2,6 +2,7 @@ from uuid import UUID
 
 import pytest
 
+from deskmate.auth.service import set_suspension
 from deskmate.rooms.messages import remove_message
 from tests.support.rooms import create_room, join_room
 
@@ -119,3 +120,12 @@ async def test_removing_a_question_removes_its_answers(guest, answer, open_conte
 
     assert (await guest.socket.receive("room:messageRemoved"))["messageId"] == answer["parentId"]
     assert await list_texts(guest) == []
+
+
+async def test_suspension_hides_the_users_messages(host, guest, open_context):
+    await post(guest, "Hello")
+
+    async with open_context() as context:
+        await set_suspension(context, user_id=guest.account.id, is_suspended=True)
+
+    assert await list_texts(host) == []
