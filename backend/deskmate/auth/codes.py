@@ -1,7 +1,6 @@
 """One-time sign-in codes."""
 
 import hmac
-import secrets
 from datetime import timedelta
 
 from sqlalchemy import delete, update
@@ -11,6 +10,7 @@ from sqlmodel import col
 from deskmate.auth.errors import CodeRecentlySentError, DailyCodeLimitError
 from deskmate.auth.models import SignInCode
 from deskmate.auth.schemas import MailLanguage
+from deskmate.core.codes import generate_six_digit_code
 from deskmate.core.context import Context, Resources
 from deskmate.core.mailer import Mail, MailUnavailableError
 from deskmate.core.rate_limits import RateLimit
@@ -41,7 +41,7 @@ async def send_code(resources: Resources, *, email: str, language: MailLanguage)
     await CODES_PER_MINUTE.consume(resources, email)
     await CODES_PER_DAY.consume(resources, email)
 
-    code = f"{secrets.randbelow(1_000_000):06d}"
+    code = generate_six_digit_code()
     subject, body = (
         template.format(code=code, minutes=CODE_LIFETIME_MINUTES)
         for template in _MAIL_TEMPLATES[language]

@@ -25,6 +25,7 @@ from deskmate.exams.schemas import (
     PinnedExam,
 )
 from deskmate.users.models import User
+from deskmate.users.service import lock_user
 from deskmate.users.signals import ProfileUpdated
 
 IS_IN_CATALOGUE = col(Exam.owner_id).is_(None)
@@ -88,10 +89,7 @@ async def create_personal_exam(
     context: Context, *, owner_id: UUID, values: PersonalExamInput
 ) -> ExamResponse:
     _require_upcoming_date(context, values)
-    # The row lock serialises the count and the insert of concurrent requests.
-    await context.execute(
-        select(col(User.id)).where(col(User.id) == owner_id).with_for_update(key_share=True)
-    )
+    await lock_user(context, user_id=owner_id)
     result = await context.execute(select(func.count()).where(col(Exam.owner_id) == owner_id))
     if result.scalar_one() >= MAX_PERSONAL_EXAM_COUNT:
         raise TooManyPersonalExamsError

@@ -1,6 +1,5 @@
 """Creating, joining and leaving rooms."""
 
-import secrets
 from datetime import timedelta
 from uuid import UUID
 
@@ -10,6 +9,7 @@ from sqlmodel import col
 from deskmate.auth.schemas import AuthenticatedUser
 from deskmate.blocks.service import is_blocked
 from deskmate.co_study.limits import WRONG_JOIN_CODES
+from deskmate.core.codes import generate_six_digit_code
 from deskmate.core.context import Context
 from deskmate.core.rate_limits import RateLimit
 from deskmate.exams.service import require_catalogue_exams
@@ -59,7 +59,7 @@ async def create_room(context: Context, *, host: AuthenticatedUser, request: Roo
             **request.model_dump(by_alias=False, exclude={"is_private"}),
             is_private=is_private,
             host_id=host.id,
-            code=f"{secrets.randbelow(10**6):06}",
+            code=generate_six_digit_code(),
             member_count=1,
             created_at=context.now,
         )

@@ -26,6 +26,13 @@ async def get_profile(context: Context, *, user_id: UUID) -> Profile:
     return profile
 
 
+async def lock_user(context: Context, *, user_id: UUID) -> None:
+    """Serialise one user's requests, so that concurrent ones cannot exceed a per-user limit."""
+    await context.execute(
+        select(col(User.id)).where(col(User.id) == user_id).with_for_update(key_share=True)
+    )
+
+
 async def update_profile(context: Context, *, profile: Profile, changes: ProfileUpdate) -> Profile:
     values = changes.model_dump(exclude_unset=True, by_alias=False)
     if not values:

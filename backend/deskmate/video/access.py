@@ -1,10 +1,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import select, union
-from sqlmodel import col
-
-from deskmate.blocks.models import Block
+from deskmate.blocks.queries import select_blocked_user_ids
 from deskmate.core.context import Context
 from deskmate.rooms.models import RestrictionKind
 from deskmate.rooms.queries import get_member, get_restriction
@@ -21,10 +18,5 @@ async def get_media_access(context: Context, *, room_id: UUID, user_id: UUID) ->
     """Raise `NotRoomMemberError` unless the user is a member."""
     await get_member(context, room_id=room_id, user_id=user_id)
     restriction = await get_restriction(context, room_id=room_id, user_id=user_id)
-    hidden_user_ids = await context.execute(
-        union(
-            select(col(Block.blocked_id)).where(col(Block.blocker_id) == user_id),
-            select(col(Block.blocker_id)).where(col(Block.blocked_id) == user_id),
-        )
-    )
+    hidden_user_ids = await context.execute(select_blocked_user_ids(user_id))
     return MediaAccess(restriction is RestrictionKind.MUTED, set(hidden_user_ids.scalars()))

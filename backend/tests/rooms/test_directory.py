@@ -108,7 +108,7 @@ async def test_create_room_refuses_a_personal_exam(user, open_context):
 
 async def test_create_room_retries_a_code_that_is_taken(user, other_user, monkeypatch):
     numbers = iter([7, 7, 8])
-    monkeypatch.setattr("deskmate.rooms.membership.secrets.randbelow", lambda _: next(numbers))
+    monkeypatch.setattr("secrets.randbelow", lambda _: next(numbers))
     await create_room(user)
 
     room_id = await create_room(other_user)
