@@ -48,12 +48,15 @@ async function loadTreesSource(userId: string, allSessionIds: string[]): Promise
   const storageKey = getDraftKey(userId, 'trees');
   const stored = await readFirstDraft([storageKey]);
   const sessionIds = allSessionIds.slice(0, MAX_SESSION_COUNT);
+  const hasSameSessions = stored?.draft.sessionIds.join() === sessionIds.join();
+  // Other sessions make another post, even if the stored draft was published with a lost reply.
+  const postId = stored && hasSameSessions ? stored.draft.postId : randomUUID();
   const trees = { type: 'focustree', sessionIds } as const;
   const title = t('posts.trees.defaultTitle', { count: sessionIds.length });
   return {
     storageKey,
     baseDraft: { ...createEmptyDraft(randomUUID()), ...trees, title },
-    restoredDraft: stored && { ...stored.draft, ...trees },
+    restoredDraft: stored && { ...stored.draft, ...trees, postId },
     publishedPost: null,
   };
 }

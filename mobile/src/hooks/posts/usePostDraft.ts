@@ -41,12 +41,20 @@ export function usePostDraft({
     );
   }, [storageKey, draft, isModified]);
 
-  const updateDraft: UpdateDraft = useCallback((changes) => {
-    setDraft((current) => ({
-      ...current,
-      ...(typeof changes === 'function' ? changes(current) : changes),
-    }));
-  }, []);
+  const updateDraft: UpdateDraft = useCallback(
+    (changes) => {
+      setDraft((current) => {
+        const next = {
+          ...current,
+          ...(typeof changes === 'function' ? changes(current) : changes),
+        };
+        // A restored draft may have been published with a lost reply. New text must not replace it.
+        const hasNewText = next.title !== current.title || next.bodyHtml !== current.bodyHtml;
+        return hasNewText ? { ...next, postId: baseDraft.postId } : next;
+      });
+    },
+    [baseDraft.postId],
+  );
 
   function closeDraft(): void {
     setIsClosed(true);

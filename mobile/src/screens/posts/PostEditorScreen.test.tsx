@@ -54,6 +54,17 @@ it('names what is missing instead of publishing', async () => {
   expect(listSentPosts()).toEqual([]);
 });
 
+it('publishes a restored draft under a new id once its text has changed', async () => {
+  app.api.onPost('/posts').reply(201, buildPost());
+  await renderDraft();
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Integrals');
+
+  await pressButton('Publish');
+
+  await waitFor(() => expect(listSentPosts()).toMatchObject([{ title: 'Integrals' }]));
+  expect(listSentPosts()[0].id).not.toBe('post-1');
+});
+
 it("retries a failed publish with the draft's id", async () => {
   app.api.onPost('/posts').networkErrorOnce();
   app.api.onPost('/posts').reply(201, buildPost());
