@@ -29,7 +29,7 @@ export function NoiseControls(): ReactElement {
         <Icon name="volume-low-outline" color="textSecondary" />
         <Slider
           tapToSeek
-          aria-label={t('timer.volume')}
+          accessibilityLabel={t('timer.volume')}
           aria-valuenow={Math.round(volume * 100)}
           value={volume}
           minimumTrackTintColor={palette.accent}
