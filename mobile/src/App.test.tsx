@@ -16,7 +16,8 @@ beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
 afterEach(() => jest.useRealTimers());
 
 it('opens the screen of the notification that launched it', async () => {
-  const { services } = createTestApp();
+  const { services, api } = createTestApp();
+  api.onAny().reply(() => new Promise(() => {}));
   await saveSignIn(services, { token: 'token', user: buildProfile() });
   jest.spyOn(services.notifier, 'takeLaunchUrl').mockReturnValue('deskmate://todos');
 

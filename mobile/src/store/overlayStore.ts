@@ -1,9 +1,26 @@
 import { create } from 'zustand';
 
-export const useOverlayStore = create(() => ({ openCount: 0 }));
+interface OverlayState {
+  openCount: number;
+  /** The overlay that covers all others. */
+  topId?: string;
+}
+
+export const useOverlayStore = create<OverlayState>(() => ({ openCount: 0 }));
+
+/** In the order of opening. */
+const openIds = new Set<string>();
+
+function updateStore(): void {
+  useOverlayStore.setState({ openCount: openIds.size, topId: [...openIds].pop() });
+}
 
 /** Counts an overlay as open until the returned function is called. */
-export function registerOverlay(): () => void {
-  useOverlayStore.setState(({ openCount }) => ({ openCount: openCount + 1 }));
-  return () => useOverlayStore.setState(({ openCount }) => ({ openCount: openCount - 1 }));
+export function registerOverlay(id: string): () => void {
+  openIds.add(id);
+  updateStore();
+  return () => {
+    openIds.delete(id);
+    updateStore();
+  };
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { useId, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Pressable, View, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
@@ -39,12 +39,16 @@ export function Overlay(props: OverlayProps): ReactElement | null {
 function OverlayContent({ label, style, onDismiss, children }: OverlayProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  useEffect(registerOverlay, []);
+  const id = useId();
+  const isCovered = useOverlayStore((state) => state.topId !== id);
+  useLayoutEffect(() => registerOverlay(id), [id]);
   useBackPress(onDismiss);
   return (
     <Animated.View
       role="dialog"
-      aria-modal
+      aria-modal={!isCovered}
+      // On a phone, `aria-modal` does not hide the overlays underneath.
+      aria-hidden={isCovered}
       aria-label={label}
       onAccessibilityEscape={onDismiss}
       entering={FadeIn.duration(durations.short)}

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { createTestApp } from '../../../../dev/testing/testApp';
 import { Sheet, Text } from '.';
@@ -37,4 +38,21 @@ it('hides the screen behind it from screen readers', async () => {
   await renderSheet({ isDirty: false });
 
   expect(screen.queryByText('Behind')).toBeNull();
+});
+
+it('is hidden from screen readers while a dialog covers it', async () => {
+  await renderSheet({ isDirty: true });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+  await screen.findByText('Discard your changes?');
+  expect(screen.queryByText('Inside')).toBeNull();
+});
+
+it('closes the keyboard of a field underneath', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await renderSheet({ isDirty: false });
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });

@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
 
 import { initializeI18n } from '../../locales/i18n';
 import { createNotifier } from './notifier';
@@ -67,6 +68,28 @@ it.each([
   expect(native.scheduleNotificationAsync).toHaveBeenCalledWith(
     expect.objectContaining({ identifier: 'timer:0', trigger }),
   );
+});
+
+describe('openExactAlarmSettings', () => {
+  function createAndroidNotifier(apiLevel) {
+    const osProperty = jest.replaceProperty(Platform, 'OS', 'android');
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValueOnce(apiLevel);
+    const notifier = createNotifier(appLifecycle);
+    osProperty.restore();
+    return notifier;
+  }
+
+  it('opens the system setting on Android 12', async () => {
+    await createAndroidNotifier(31).openExactAlarmSettings();
+
+    expect(Linking.sendIntent).toHaveBeenCalledWith(
+      'android.settings.REQUEST_SCHEDULE_EXACT_ALARM',
+    );
+  });
+
+  it('is null on Android 11, whose alarms are always exact', () => {
+    expect(createAndroidNotifier(30).openExactAlarmSettings).toBeNull();
+  });
 });
 
 it('cancels both a pending and a delivered notification', async () => {
