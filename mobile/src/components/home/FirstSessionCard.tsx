@@ -4,18 +4,20 @@ import { useTranslation } from 'react-i18next';
 
 import { useHasSessions } from '../../hooks/home/useHasSessions';
 import { useIsHistoryDownloading } from '../../hooks/sync/useIsHistoryDownloading';
+import { useActiveTimer } from '../../hooks/timer/useActiveTimer';
 import { createStyles } from '../../styles/createStyles';
 import { FocusTree } from '../illustrations/FocusTree';
 import { Button, Card, Column, Row, Text } from '../ui';
 
-/** Leads a new learner to a first session, and is gone once there is one. */
+/** Leads a new learner to a first session, and is gone once one has started. */
 export function FirstSessionCard(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
   const hasSessions = useHasSessions();
   const isHistoryDownloading = useIsHistoryDownloading();
-  if (hasSessions !== false || isHistoryDownloading) return null;
+  const activeTimer = useActiveTimer();
+  if (hasSessions !== false || isHistoryDownloading || activeTimer) return null;
   return (
     <Card style={styles.card}>
       <Row gap="sm">
