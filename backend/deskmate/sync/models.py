@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Index
+from sqlalchemy import BigInteger, Index, text
 from sqlmodel import Field
 
 from deskmate.core.database import Table, build_enum_type
@@ -55,6 +55,15 @@ class SessionState(StrEnum):
     ABANDONED = "abandoned"
 
 
+def _build_range_index(column_name: str) -> Index:
+    """Index a user's rows by `column_name`, only for the queries that compare that column.
+
+    The predicate holds for every row. Without it, a planner that expects few rows a user may use
+    this index for a lookup by primary key, and scan a long history once for every id.
+    """
+    return Index(None, "user_id", column_name, postgresql_where=text(f"{column_name} IS NOT NULL"))
+
+
 class SyncedTable(Table):
     """Clients generate `id`, so it is unique only within one user's rows."""
 
@@ -67,7 +76,7 @@ class SyncedTable(Table):
 
 class Todo(SyncedTable, table=True):
     __tablename__ = "todos"
-    __table_args__ = (Index(None, "user_id", "revision"),)
+    __table_args__ = (_build_range_index("revision"),)
 
     title: str
     notes: str | None = None
@@ -85,7 +94,7 @@ class Todo(SyncedTable, table=True):
 
 class FocusSession(SyncedTable, table=True):
     __tablename__ = "focus_sessions"
-    __table_args__ = (Index(None, "user_id", "revision"), Index(None, "user_id", "started_at"))
+    __table_args__ = (_build_range_index("revision"), _build_range_index("started_at"))
 
     # Not a foreign key: a session can arrive before its to-do.
     todo_id: UUID | None = None

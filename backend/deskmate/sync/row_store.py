@@ -4,13 +4,14 @@ Rows cross the database connection as JSON in both directions. PostgreSQL conver
 several times faster than Python does value by value.
 """
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from typing import Any, Generic, NamedTuple, TypeVar
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
 from pydantic_core import to_json
 from sqlalchemy import (
+    CTE,
     BigInteger,
     ColumnElement,
     Integer,
@@ -79,11 +80,13 @@ class RowStore(Generic[RowT]):
                 *(uploads.c[name] for name in field_names),
             ),
         )
-        self._upsert = insert_uploads.on_conflict_do_update(
+        upsert = insert_uploads.on_conflict_do_update(
             index_elements=[table.c.user_id, table.c.id],
             set_={name: insert_uploads.excluded[name] for name in ["revision", *field_names]},
             where=insert_uploads.excluded.updated_at > table.c.updated_at,
-        ).returning(table.c.id)
+        )
+        stored_rows = upsert.returning(table).cte()
+        self._upsert = _select_json_rows(stored_rows, field_names).add_columns(stored_rows.c.id)
 
         self._select_by_ids = _select_json_rows(select_rows_by_ids(model), field_names)
         changes = (
@@ -101,18 +104,30 @@ class RowStore(Generic[RowT]):
 
     async def upsert_rows(
         self, context: Context, *, user_id: UUID, rows: Sequence[RowT], base_revision: int
-    ) -> Sequence[UUID]:
-        """Store each row that is newer than its stored version, and return the ids of those.
+    ) -> dict[UUID, StoredRow]:
+        """Store each row that is newer than its stored version, and return those by id.
 
         `rows` have distinct ids, and use the `len(rows)` revisions after `base_revision`.
         """
         if not rows:
-            return []
+            return {}
         rows_json = to_json(rows, by_alias=False).decode()
         result = await context.execute(
             self._upsert, {"owner_id": user_id, "base_revision": base_revision, "rows": rows_json}
         )
-        return result.scalars().all()
+        return {row_id: StoredRow(revision, json) for revision, json, row_id in result.all()}
+
+    async def fetch_current_versions(
+        self,
+        context: Context,
+        *,
+        user_id: UUID,
+        uploads: Sequence[RowT],
+        stored_rows: Mapping[UUID, StoredRow],
+    ) -> list[StoredRow]:
+        """Return `stored_rows`, and the version that superseded each of the other `uploads`."""
+        ids = [row.id for row in uploads if row.id not in stored_rows]
+        return [*stored_rows.values(), *await self.fetch_rows(context, user_id=user_id, ids=ids)]
 
     async def fetch_rows(
         self, context: Context, *, user_id: UUID, ids: Sequence[UUID]
@@ -138,7 +153,7 @@ class RowStore(Generic[RowT]):
         return [StoredRow(*row) for row in result.all()]
 
 
-def _select_json_rows(rows: Subquery, field_names: Sequence[str]) -> Select[int, str]:
+def _select_json_rows(rows: Subquery | CTE, field_names: Sequence[str]) -> Select[int, str]:
     fields = (
         select(*(_format_column(rows.c[name]).label(to_camel(name)) for name in field_names))
         .correlate(rows)

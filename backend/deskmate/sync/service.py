@@ -1,6 +1,7 @@
 """Synchronises to-dos and sessions: the last write wins by `updated_at`."""
 
 from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
 from uuid import UUID
 
 from pydantic import ValidationError
@@ -13,7 +14,7 @@ from deskmate.core.errors import UnauthorizedError, describe_validation_errors
 from deskmate.sync.events import SYNC_CHANGED
 from deskmate.sync.models import FocusSession
 from deskmate.sync.reply import SyncReply
-from deskmate.sync.row_store import SESSION_STORE, TODO_STORE, RowT, select_rows_by_ids
+from deskmate.sync.row_store import SESSION_STORE, TODO_STORE, RowT, StoredRow, select_rows_by_ids
 from deskmate.sync.schemas import (
     MAX_SYNC_ROWS,
     FocusSessionRow,
@@ -36,30 +37,38 @@ _UPDATE_REVISION = update(User).where(col(User.id) == bindparam("user_id"))
 _SELECT_LATEST_END = select(func.max(select_rows_by_ids(FocusSession).c.ended_at))
 
 
+@dataclass(frozen=True)
+class StoreResult:
+    """The user's revision before and after an upload, and the rows that it changed, by id."""
+
+    previous_revision: int
+    revision: int
+    todos: dict[UUID, StoredRow]
+    sessions: dict[UUID, StoredRow]
+
+
 async def sync_rows(context: Context, *, user: AuthenticatedUser, request: SyncRequest) -> bytes:
     """Store the uploads, and return the JSON of a `SyncResponse`."""
     todos, rejected_todos = _validate_rows(TodoRow, request.todos)
     sessions, rejected_sessions = _validate_rows(FocusSessionRow, request.sessions)
 
-    previous_revision = revision = user.sync_revision
+    stored = StoreResult(user.sync_revision, user.sync_revision, todos={}, sessions={})
     if todos or sessions:
-        previous_revision, revision = await store_rows(
-            context, user_id=user.id, todos=todos, sessions=sessions
-        )
+        stored = await store_rows(context, user_id=user.id, todos=todos, sessions=sessions)
 
     reply = SyncReply(
-        uploaded_todos=await TODO_STORE.fetch_rows(
-            context, user_id=user.id, ids=[row.id for row in todos]
+        uploaded_todos=await TODO_STORE.fetch_current_versions(
+            context, user_id=user.id, uploads=todos, stored_rows=stored.todos
         ),
-        uploaded_sessions=await SESSION_STORE.fetch_rows(
-            context, user_id=user.id, ids=[row.id for row in sessions]
+        uploaded_sessions=await SESSION_STORE.fetch_current_versions(
+            context, user_id=user.id, uploads=sessions, stored_rows=stored.sessions
         ),
         rejected=[*rejected_todos, *rejected_sessions],
     )
 
     # A cursor from the future was issued before a backup was restored.
-    cursor = request.cursor if request.cursor <= previous_revision else 0
-    revisions = range(cursor + 1, previous_revision + 1)
+    cursor = request.cursor if request.cursor <= stored.previous_revision else 0
+    revisions = range(cursor + 1, stored.previous_revision + 1)
     # One row more than fits shows whether there is another page.
     row_limit = MAX_SYNC_ROWS + 1
     next_revision = reply.add_changes(
@@ -71,7 +80,7 @@ async def sync_rows(context: Context, *, user: AuthenticatedUser, request: SyncR
         ),
     )
     return reply.serialize(
-        cursor=revision if next_revision is None else next_revision - 1,
+        cursor=stored.revision if next_revision is None else next_revision - 1,
         epoch=user.sync_epoch,
         has_more=next_revision is not None,
     )
@@ -83,8 +92,8 @@ async def store_rows(
     user_id: UUID,
     todos: Sequence[TodoRow] = (),
     sessions: Sequence[FocusSessionRow] = (),
-) -> tuple[int, int]:
-    """Store rows with distinct ids, and return the user's revision before and after.
+) -> StoreResult:
+    """Store rows with distinct ids.
 
     The user's row lock makes revisions commit in ascending order, so a cursor never skips a row.
     """
@@ -92,19 +101,19 @@ async def store_rows(
     if previous_revision is None:
         raise UnauthorizedError
 
-    stored_todo_ids = await TODO_STORE.upsert_rows(
+    stored_todos = await TODO_STORE.upsert_rows(
         context, user_id=user_id, rows=todos, base_revision=previous_revision
     )
-    stored_session_ids = await _store_sessions(
+    stored_sessions = await _store_sessions(
         context, user_id=user_id, sessions=sessions, base_revision=previous_revision + len(todos)
     )
-    if not stored_todo_ids and not stored_session_ids:
-        return previous_revision, previous_revision
+    if not stored_todos and not stored_sessions:
+        return StoreResult(previous_revision, previous_revision, todos={}, sessions={})
 
     revision = previous_revision + len(todos) + len(sessions)
     await context.execute(_UPDATE_REVISION, {"user_id": user_id, "sync_revision": revision})
     context.emit(SYNC_CHANGED, SyncChanged(cursor=revision), user_ids=[user_id])
-    return previous_revision, revision
+    return StoreResult(previous_revision, revision, stored_todos, stored_sessions)
 
 
 async def rotate_sync_epoch(context: Context) -> None:
@@ -114,21 +123,21 @@ async def rotate_sync_epoch(context: Context) -> None:
 
 async def _store_sessions(
     context: Context, *, user_id: UUID, sessions: Sequence[FocusSessionRow], base_revision: int
-) -> Sequence[UUID]:
+) -> dict[UUID, StoredRow]:
     if not sessions:
-        return []
+        return {}
     result = await context.execute(
         _SELECT_LATEST_END, {"user_id": user_id, "ids": [row.id for row in sessions]}
     )
     latest_ended_at = max(row.ended_at for row in sessions)
     latest_ended_at = max(latest_ended_at, result.scalar() or latest_ended_at)
 
-    stored_ids = await SESSION_STORE.upsert_rows(
+    stored_rows = await SESSION_STORE.upsert_rows(
         context, user_id=user_id, rows=sessions, base_revision=base_revision
     )
-    if stored_ids:
-        await context.publish(SessionsStored(user_id, stored_ids, latest_ended_at))
-    return stored_ids
+    if stored_rows:
+        await context.publish(SessionsStored(user_id, list(stored_rows), latest_ended_at))
+    return stored_rows
 
 
 def _validate_rows(

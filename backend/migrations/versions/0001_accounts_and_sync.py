@@ -118,12 +118,14 @@ def upgrade() -> None:
         "focus_sessions",
         ["user_id", "revision"],
         unique=False,
+        postgresql_where=sa.text("revision IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_focus_sessions_user_id_started_at"),
         "focus_sessions",
         ["user_id", "started_at"],
         unique=False,
+        postgresql_where=sa.text("started_at IS NOT NULL"),
     )
     op.create_table(
         "socket_connections",
@@ -170,7 +172,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_todos")),
     )
     op.create_index(
-        op.f("ix_todos_user_id_revision"), "todos", ["user_id", "revision"], unique=False
+        op.f("ix_todos_user_id_revision"),
+        "todos",
+        ["user_id", "revision"],
+        unique=False,
+        postgresql_where=sa.text("revision IS NOT NULL"),
     )
 
 
