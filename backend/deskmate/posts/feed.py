@@ -19,6 +19,7 @@ from deskmate.posts.queries import (
     IS_POST_PUBLIC,
     IS_POST_READABLE,
     POST_BASE_COLUMNS,
+    VISIBLE_COMMENT_COUNT,
     build_reader_parameters,
     select_upload_ids,
 )
@@ -49,6 +50,7 @@ _category = build_json_object(
 _SELECT_DETAIL = (
     select(
         *POST_BASE_COLUMNS,
+        VISIBLE_COMMENT_COUNT.label("comment_count"),
         _category.label("category"),
         col(Post.body_html),
         func.to_json(_images, type_=JSON).label("images"),
@@ -68,6 +70,7 @@ def _build_paginator(
     statement = (
         select(
             *POST_BASE_COLUMNS,
+            col(Post.comment_count),
             col(Post.category_id),
             col(Post.excerpt),
             select_upload_ids(Post.id).label("thumbnail_urls"),

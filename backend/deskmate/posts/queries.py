@@ -3,14 +3,14 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Boolean, ColumnElement, Uuid, and_, bindparam, func, or_, select
+from sqlalchemy import Boolean, ColumnElement, Uuid, and_, any_, bindparam, func, or_, select, union
 from sqlmodel import col
 
 from deskmate.auth.schemas import AuthenticatedUser
-from deskmate.blocks.queries import exclude_blocked_users
+from deskmate.blocks.queries import exclude_blocked_users, select_blocked_user_ids
 from deskmate.core.context import Context
 from deskmate.posts.errors import PostNotFoundError
-from deskmate.posts.models import Post, PostImage, PostLike
+from deskmate.posts.models import Comment, Post, PostImage, PostLike
 from deskmate.users.models import Role, User
 from deskmate.users.queries import select_user_summary
 
@@ -40,10 +40,20 @@ POST_BASE_COLUMNS = (
     col(Post.trees),
     col(Post.likes),
     _viewer_like.scalar_subquery().is_not(None).label("is_liked"),
-    col(Post.comment_count),
     col(Post.hidden),
     col(Post.created_at),
 )
+
+_hidden_author_ids = union(
+    select(col(User.id)).where(col(User.suspended_at).is_not(None)).correlate(None),
+    select_blocked_user_ids(VIEWER_ID),
+)
+_hidden_comment_count = select(func.count()).where(
+    col(Comment.post_id) == Post.id,
+    col(Comment.author_id) == any_(func.array(_hidden_author_ids.scalar_subquery())),
+)
+# The number of comments that the viewer can list. The feed skips this subquery for speed.
+VISIBLE_COMMENT_COUNT = col(Post.comment_count) - _hidden_comment_count.scalar_subquery()
 
 _SELECT_POST = (
     select(col(Post.id)).join_from(Post, User).where(col(Post.id) == bindparam("post_id"))

@@ -3,6 +3,7 @@ from uuid import uuid4
 
 import pytest
 
+from deskmate.auth.service import set_suspension
 from deskmate.posts.comments import COMMENT_RATE_LIMIT
 from tests.support.posts import create_comment, get_post, get_refusal, list_comment_texts
 
@@ -84,3 +85,24 @@ async def test_user_blocked_by_the_author_cannot_comment(user, other_user, post)
     response = await other_user.client.post(f"/posts/{post['id']}/comments", json={"text": "Hi"})
 
     assert get_refusal(response) == (404, "post_not_found")
+
+
+async def test_detail_does_not_count_a_blocked_users_comment(user, other_user, post):
+    await create_comment(user, post)
+    await create_comment(other_user, post)
+
+    await user.client.put(f"/blocks/{other_user.id}")
+
+    assert (await get_post(user, post))["commentCount"] == 1
+
+
+async def test_detail_does_not_count_a_suspended_users_comment(
+    user, other_user, post, open_context
+):
+    await create_comment(user, post)
+    await create_comment(other_user, post)
+
+    async with open_context() as context:
+        await set_suspension(context, user_id=other_user.id, is_suspended=True)
+
+    assert (await get_post(user, post))["commentCount"] == 1
