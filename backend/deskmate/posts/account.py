@@ -5,7 +5,6 @@ from sqlmodel import col
 
 from deskmate.core.context import Context
 from deskmate.posts.models import Comment, Post, PostLike
-from deskmate.users.models import User
 from deskmate.users.signals import UserDeleting
 
 
@@ -15,8 +14,6 @@ async def remove_user_content(context: Context, signal: UserDeleting) -> None:
     The uploads feature's hook runs next, and deletes the images that this leaves unreferenced.
     """
     user_id = signal.user_id
-    # The lock makes a concurrent like or comment by this user wait, and then fail.
-    await context.execute(select(col(User.id)).where(col(User.id) == user_id).with_for_update())
     await context.execute(delete(Post).where(col(Post.author_id) == user_id))
 
     for post_id_column, user_id_column, count_column in (

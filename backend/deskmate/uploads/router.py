@@ -1,10 +1,9 @@
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, UploadFile
+from fastapi import APIRouter, UploadFile
 from fastapi.responses import FileResponse
 
-from deskmate.auth.dependencies import BearerCredentials, get_current_user
+from deskmate.auth.dependencies import DetachedUser
 from deskmate.core.body_limit import MEGABYTE
 from deskmate.core.dependencies import AppResources
 from deskmate.uploads import service
@@ -18,20 +17,14 @@ MAX_MULTIPART_OVERHEAD_BYTES = 16 * 1024
 router = APIRouter(prefix="/uploads", tags=["uploads"])
 
 
-async def get_uploader_id(resources: AppResources, credentials: BearerCredentials) -> UUID:
-    """Authenticate like `CurrentUser`, but return the connection to the pool at once."""
-    async with resources.open_context(autocommit=True) as context:
-        return (await get_current_user(context, credentials)).id
-
-
 @router.post("", status_code=201, max_body_size=MAX_IMAGE_BYTES + MAX_MULTIPART_OVERHEAD_BYTES)
 async def create_upload(
-    resources: AppResources, owner_id: Annotated[UUID, Depends(get_uploader_id)], file: UploadFile
+    resources: AppResources, user: DetachedUser, file: UploadFile
 ) -> ImageResponse:
     """Store a JPEG, PNG or WebP image of at most 10 MB and 50 megapixels."""
     if (file.size or 0) > MAX_IMAGE_BYTES:
         raise ImageFileSizeError
-    return await service.store_image(resources, owner_id=owner_id, file=file.file)
+    return await service.store_image(resources, owner_id=user.id, file=file.file)
 
 
 @router.get(
