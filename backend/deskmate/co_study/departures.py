@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, or_
 from sqlmodel import col, select
 
+from deskmate.blocks.queries import select_blocked_user_ids
 from deskmate.blocks.signals import UserBlocked
 from deskmate.co_study.details import IS_ACTIVE_MEMBER, send_detail
 from deskmate.co_study.invitations import withdraw_invitations
@@ -42,22 +43,28 @@ def has_active_member(*conditions: ColumnElement[bool]) -> ColumnElement[bool]:
 
 
 async def remove_member(context: Context, *, co_study: CoStudy, user_id: UUID) -> CoStudyDetail:
-    """End a membership of the locked `co_study`, then pass on the host role or close it."""
-    remaining_ids = []
-    for member in await list_active_members(context, co_study_id=co_study.id):
-        if member.user_id == user_id:
-            member.status = CoStudyMemberStatus.LEFT
-            member.socket_id = None
-            member.expires_at = None
-        else:
-            remaining_ids.append(member.user_id)
+    """End a membership of the locked `co_study`, then pass on the host role or close it.
 
+    Members who have a block with the new host are removed too.
+    """
+    members = await list_active_members(context, co_study_id=co_study.id)
+    remaining_ids = [member.user_id for member in members if member.user_id != user_id]
+    removed_ids = {user_id}
     if not remaining_ids:
         co_study.state = CoStudyState.CLOSED
         await withdraw_invitations(context, col(CoStudyInvitation.co_study_id) == co_study.id)
     elif co_study.host_id == user_id:
         co_study.host_id = remaining_ids[0]
-    return await send_detail(context, co_study=co_study, former_member_ids=[user_id])
+        result = await context.execute(select_blocked_user_ids(co_study.host_id))
+        blocked_ids = set(result.scalars())
+        removed_ids |= blocked_ids.intersection(remaining_ids)
+
+    for member in members:
+        if member.user_id in removed_ids:
+            member.status = CoStudyMemberStatus.LEFT
+            member.socket_id = None
+            member.expires_at = None
+    return await send_detail(context, co_study=co_study, former_member_ids=list(removed_ids))
 
 
 async def start_reconnect_timeout(context: Context, signal: SocketDisconnected) -> None:

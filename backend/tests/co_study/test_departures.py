@@ -92,6 +92,18 @@ async def test_block_removes_the_guest(user, other_user, guest_socket):
     assert get_statuses(await guest_socket.receive("costudy:status")) == {"Mei": "waiting"}
 
 
+async def test_member_who_blocks_the_new_host_is_removed(
+    other_user, admin, co_study, host_socket, guest_socket, connect_socket, clock
+):
+    clock.advance(seconds=1)
+    await join_co_study(await connect_socket(admin), co_study)
+    await block(admin, other_user)
+
+    reply = await send_co_study_event(host_socket, "costudy:status", co_study, status="left")
+
+    assert get_statuses(reply["data"]) == {"Jun": "waiting"}
+
+
 async def test_suspension_of_the_host_passes_on_the_role(
     user, other_user, guest_socket, open_context
 ):
