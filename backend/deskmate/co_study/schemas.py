@@ -1,21 +1,22 @@
 from datetime import datetime
-from typing import Annotated, Literal, Self
+from typing import Literal, Self
 from uuid import UUID
 
-from pydantic import Field, model_validator
+from pydantic import model_validator
 
 from deskmate.co_study.models import CoStudyMemberStatus, CoStudyState
 from deskmate.core.schemas import Schema, SixDigitCode
 from deskmate.presence.schemas import SessionSeconds
 from deskmate.sync.models import StudyMode, TimingMode
+from deskmate.sync.schemas import PomodoroTarget, TargetMinutes
 from deskmate.users.schemas import UserSummary
 
 
 class CoStudyPreset(Schema):
     timing_mode: TimingMode
     study_mode: StudyMode
-    target_minutes: Annotated[int, Field(ge=1, le=240)]
-    pomodoro_target: Annotated[int, Field(ge=1, le=12)]
+    target_minutes: TargetMinutes
+    pomodoro_target: PomodoroTarget
 
 
 class CoStudyReference(Schema):

@@ -1,6 +1,5 @@
 """Creating, joining and running a co-study. Each function handles one socket event."""
 
-import secrets
 from datetime import timedelta
 from uuid import UUID, uuid4
 
@@ -34,6 +33,7 @@ from deskmate.co_study.schemas import (
     CoStudyReference,
     CoStudyStatusReport,
 )
+from deskmate.core.codes import generate_six_digit_code
 from deskmate.core.context import Context
 from deskmate.core.errors import ServiceUnavailableError
 from deskmate.realtime.events import SocketCaller
@@ -50,7 +50,7 @@ async def create_co_study(
             insert(CoStudy)
             .values(
                 id=uuid4(),
-                code=f"{secrets.randbelow(1_000_000):06}",
+                code=generate_six_digit_code(),
                 host_id=caller.user.id,
                 created_at=context.now,
                 **preset.model_dump(by_alias=False),

@@ -27,6 +27,7 @@ from deskmate.sync.queries import CREDITED_SECONDS
 from deskmate.sync.row_store import select_rows_by_ids
 from deskmate.sync.signals import SessionsStored
 from deskmate.users.models import User
+from deskmate.users.service import lock_user
 from deskmate.users.signals import ProfileUpdated, UserDeleting, UserReinstated, UserSuspended
 
 MAX_CLOCK_SKEW = timedelta(minutes=5)
@@ -147,9 +148,7 @@ async def apply_suspension_change(context: Context, signal: UserSuspended | User
 async def delete_user_totals(context: Context, signal: UserDeleting) -> None:
     """The foreign key's cascade would leave the totals counted in `WeeklyFocusCount`."""
     # The row lock keeps a concurrent sync from adding a total before the user is deleted.
-    await context.execute(
-        select(col(User.id)).where(col(User.id) == signal.user_id).with_for_update(key_share=True)
-    )
+    await lock_user(context, user_id=signal.user_id)
     await replace_totals(context, user_id=signal.user_id, minutes_by_week={})
 
 

@@ -11,7 +11,7 @@ from deskmate.core.errors import ConflictError, InvalidInputError
 from deskmate.partners.models import Follow
 from deskmate.partners.profiles import get_public_profile
 from deskmate.partners.signals import FollowChanged
-from deskmate.users.models import User
+from deskmate.users.service import lock_user
 
 MAX_FOLLOWEE_COUNT = 500
 
@@ -29,10 +29,7 @@ class FollowLimitError(ConflictError):
 async def follow_user(context: Context, *, follower: AuthenticatedUser, followee_id: UUID) -> None:
     if follower.id == followee_id:
         raise CannotFollowSelfError
-    # The row lock serialises one user's follows, so that concurrent ones cannot exceed the limit.
-    await context.execute(
-        select(col(User.id)).where(col(User.id) == follower.id).with_for_update(key_share=True)
-    )
+    await lock_user(context, user_id=follower.id)
     followee = await get_public_profile(context, viewer=follower, user_id=followee_id)
     if followee.is_following:
         return

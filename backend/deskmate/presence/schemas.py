@@ -5,11 +5,10 @@ from typing import Annotated
 from pydantic import Field
 
 from deskmate.core.schemas import Schema
+from deskmate.sync.schemas import MAX_FOCUS_SECONDS
 from deskmate.users.schemas import UserSummary
 
-MAX_SESSION_SECONDS = 12 * 3600
-
-SessionSeconds = Annotated[int, Field(ge=0, le=MAX_SESSION_SECONDS)]
+SessionSeconds = Annotated[int, Field(ge=0, le=MAX_FOCUS_SECONDS)]
 
 
 class PresenceStatus(StrEnum):
