@@ -8,8 +8,8 @@ from deskmate.core.context import Resources
 from deskmate.core.errors import ApiError, InvalidInputError
 from deskmate.core.events import PayloadT, ServerEvent
 from deskmate.video import server_events
-from deskmate.video.access import get_media_access
-from deskmate.video.janus import JanusError, JanusServer, PluginMessage
+from deskmate.video.access import exclude_blocked_feeds, is_member_muted
+from deskmate.video.janus import JanusError, JanusServer, JsonObject, PluginMessage
 from deskmate.video.media_room import AUDIO_MID, VIDEO_MID, MediaRoom, open_media_room
 from deskmate.video.schemas import (
     PublisherAnswer,
@@ -85,10 +85,10 @@ class VideoSession:
         # Read after the feed exists: a concurrent mute or removal is then either visible here, or
         # finds the feed in Janus. No media flows until the app has the answer.
         async with self._resources.open_context(autocommit=True) as context:
-            access = await get_media_access(
+            is_muted = await is_member_muted(
                 context, room_id=media_room.room_id, user_id=self._user_id
             )
-        if access.is_muted:
+        if is_muted:
             await media_room.set_user_muted(self._user_id, is_muted=True)
         await self._emit(
             server_events.PUBLISHER_ANSWERED,
@@ -96,11 +96,7 @@ class VideoSession:
         )
 
         self.enqueue_input(joined)
-        return Subscription(
-            await media_room.attach_handle(),
-            private_id=joined.data["private_id"],
-            hidden_user_ids=access.hidden_user_ids,
-        )
+        return Subscription(await media_room.attach_handle(), private_id=joined.data["private_id"])
 
     async def _handle_inputs(self, subscription: Subscription) -> None:
         while True:
@@ -108,8 +104,7 @@ class VideoSession:
                 case None | PluginMessage(data={"reason": "kicked"} | {"videoroom": "destroyed"}):
                     return
                 case PluginMessage(data={"publishers": feeds}):
-                    for feed in feeds:
-                        self._enqueue_offer(await subscription.add_feed(feed))
+                    await self._subscribe_to_feeds(subscription, feeds)
                 case PluginMessage(sdp=str(sdp)) as offer:
                     streams = subscription.update_streams(offer)
                     await subscription.apply_layers(self._layers)
@@ -124,6 +119,15 @@ class VideoSession:
                 case VideoLayers(layers=layers):
                     self._layers = layers
                     await subscription.apply_layers(layers)
+
+    async def _subscribe_to_feeds(
+        self, subscription: Subscription, feeds: list[JsonObject]
+    ) -> None:
+        # Blocks are read each time, because one can be newer than this session.
+        async with self._resources.open_context(autocommit=True) as context:
+            feeds = await exclude_blocked_feeds(context, viewer_id=self._user_id, feeds=feeds)
+        for feed in feeds:
+            self._enqueue_offer(await subscription.add_feed(feed))
 
     def _enqueue_offer(self, reply: PluginMessage | None) -> None:
         if reply is not None and reply.sdp is not None:

@@ -1,6 +1,3 @@
-from collections.abc import Collection
-from uuid import UUID
-
 from deskmate.video.janus import NO_SUCH_FEED, JsonObject, PluginMessage
 from deskmate.video.media_room import MediaRoom
 from deskmate.video.schemas import RemoteStream, TileLayer
@@ -13,18 +10,15 @@ class Subscription:
     turning a page or enlarging a tile needs no negotiation.
     """
 
-    def __init__(
-        self, media_room: MediaRoom, *, private_id: int, hidden_user_ids: Collection[UUID]
-    ) -> None:
+    def __init__(self, media_room: MediaRoom, *, private_id: int) -> None:
         self._media_room = media_room
         self._private_id = private_id
-        self._hidden_user_ids = hidden_user_ids
         self._feed_ids: set[str] = set()
         self._streams: list[JsonObject] = []
 
     async def add_feed(self, feed: JsonObject) -> PluginMessage | None:
         """Subscribe to `feed`. Janus defers its offer while an earlier one is unanswered."""
-        if feed["id"] in self._feed_ids or UUID(feed["display"]) in self._hidden_user_ids:
+        if feed["id"] in self._feed_ids:
             return None
         reply = await self._media_room.send_request(
             "subscribe" if self._feed_ids else "join",

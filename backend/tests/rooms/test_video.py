@@ -3,8 +3,10 @@ from uuid import UUID
 
 import pytest
 
-from deskmate.video.janus import JanusServer
+from deskmate.video.janus import JanusServer, PluginMessage
 from deskmate.video.media_room import open_media_room
+from deskmate.video.service import forward_to_session
+from deskmate.video.subscription import Subscription
 from tests.support.rooms import join_room
 from tests.support.sockets import TIMEOUT_SECONDS, wait_until
 from tests.support.video import build_offer, publish_video, request_video
@@ -115,6 +117,28 @@ async def test_block_between_guests_restarts_their_sessions(janus_server, guest,
     await second_guest.account.client.put(f"/blocks/{guest.id}")
 
     assert (await guest.socket.receive("video:closed"))["connectionId"] == answer["connectionId"]
+
+
+async def test_member_receives_no_feed_of_a_user_who_blocked_them_before_joining(
+    janus_server, host, guest, visitor, monkeypatch
+):
+    subscribed_user_ids = asyncio.Queue()
+
+    async def record_feed(_subscription, feed):
+        subscribed_user_ids.put_nowait(feed["display"])
+
+    monkeypatch.setattr(Subscription, "add_feed", record_feed)
+    await publish_video(guest)
+    await visitor.account.client.put(f"/blocks/{guest.id}")
+    await visitor.call("room:join")
+
+    # Janus announces a feed only once its media flows, so the test supplies the announcement.
+    feeds = [{"id": "a", "display": visitor.id}, {"id": "b", "display": host.id}]
+    forward_to_session(
+        socket_id=guest.socket.socket_id, payload=PluginMessage({"publishers": feeds})
+    )
+
+    assert await asyncio.wait_for(subscribed_user_ids.get(), TIMEOUT_SECONDS) == host.id
 
 
 async def test_video_starts_again_after_janus_restarts(janus, janus_server, host):
