@@ -14,6 +14,7 @@ const EXAM_ID = 'reminder:exam:2027-06-06';
 jest.useFakeTimers();
 jest.mock('expo-linking', () => ({
   createURL: () => 'deskmate://',
+  getInitialURL: async () => null,
   addEventListener: () => ({ remove: () => {} }),
 }));
 
