@@ -87,10 +87,21 @@ async def _add_candidates(context: Context, signal: SessionsStored) -> None:
 
 
 async def _list_candidates(context: Context, *, user_id: UUID) -> list[CreditedSession]:
-    result = await context.execute(
-        select(col(FocusSession.started_at), col(FocusSession.ended_at), CREDITED_SECONDS)
-        .join_from(FocusSession, RankingCandidate)
-        .where(
+    """List the user's candidate sessions in order of arrival."""
+    # Joined here, because PostgreSQL expects few rows per user and may pick a quadratic join.
+    candidates = await context.execute(
+        select(col(RankingCandidate.session_id), col(RankingCandidate.first_revision)).where(
+            col(RankingCandidate.user_id) == user_id
+        )
+    )
+    revision_by_id = {row.session_id: row.first_revision for row in candidates}
+    sessions = await context.execute(
+        select(
+            col(FocusSession.id),
+            col(FocusSession.started_at),
+            col(FocusSession.ended_at),
+            CREDITED_SECONDS.label("credited_seconds"),
+        ).where(
             col(FocusSession.user_id) == user_id,
             # Keeps the index scan out of a long history.
             col(FocusSession.started_at) >= get_week_start_time(context, week_offset=-1),
@@ -98,9 +109,10 @@ async def _list_candidates(context: Context, *, user_id: UUID) -> list[CreditedS
             col(FocusSession.ended_at) <= context.now + MAX_CLOCK_SKEW,
             CREDITED_SECONDS > 0,
         )
-        .order_by(col(RankingCandidate.first_revision), col(FocusSession.started_at))
     )
-    return [CreditedSession(*row) for row in result]
+    rows = [row for row in sessions if row.id in revision_by_id]
+    rows.sort(key=lambda row: (revision_by_id[row.id], row.started_at))
+    return [CreditedSession(row.started_at, row.ended_at, row.credited_seconds) for row in rows]
 
 
 async def replace_totals(
