@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, or_, select
 from sqlmodel import col
 
+from deskmate.blocks.service import is_blocked
 from deskmate.co_study.errors import NotMemberError
 from deskmate.co_study.models import (
     CO_STUDY_CAPACITY,
@@ -63,10 +64,12 @@ async def _build_detail(context: Context, *, co_study: CoStudy) -> CoStudyDetail
 
 
 async def get_detail(context: Context, *, co_study_id: UUID, viewer_id: UUID) -> CoStudyDetail:
-    """Return the co-study to a present or former member."""
+    """Return the co-study to a present or former member who has no block with its host."""
     if await context.session.get(CoStudyMember, (co_study_id, viewer_id)) is None:
         raise NotMemberError
     co_study = await context.session.get_one(CoStudy, co_study_id)
+    if co_study.host_id and await is_blocked(context, user_id=viewer_id, other_id=co_study.host_id):
+        raise NotMemberError
     return await _build_detail(context, co_study=co_study)
 
 

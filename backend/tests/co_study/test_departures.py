@@ -92,6 +92,12 @@ async def test_block_removes_the_guest(user, other_user, guest_socket):
     assert get_statuses(await guest_socket.receive("costudy:status")) == {"Mei": "waiting"}
 
 
+async def test_blocked_guest_cannot_read_the_co_study(user, other_user, guest_socket, get_co_study):
+    await block(user, other_user)
+
+    assert (await get_co_study(other_user))["code"] == "co_study_not_member"
+
+
 async def test_member_who_blocks_the_new_host_is_removed(
     other_user, admin, co_study, host_socket, guest_socket, connect_socket, clock
 ):
