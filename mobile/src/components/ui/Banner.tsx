@@ -52,14 +52,17 @@ export function OfflineBanner({ message }: { message?: string }): ReactElement |
   return <Banner icon="cloud-offline-outline" message={message ?? t('common.offline.willSync')} />;
 }
 
+const VERTICAL_PADDING = 10;
+
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: 14, borderRadius: radius.field },
-  body: { columnGap: spacing.md },
+  body: { columnGap: spacing.md, paddingVertical: VERTICAL_PADDING },
   // The action wraps to its own line where it would leave the message less than this basis.
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 170, paddingVertical: 10 },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
+    marginVertical: -VERTICAL_PADDING,
     justifyContent: 'center',
   },
   actionLabel: { textDecorationLine: 'underline' },
