@@ -51,6 +51,7 @@ export function createAccountStorage(options: AccountStorageOptions): AccountSto
   // A readers-writer lock: a read takes one permit, and a write takes them all.
   const semaphore = new Semaphore(MAX_CONCURRENT_READS);
   let opening: Promise<StorageHandles> | null = null;
+  let erasing: Promise<void> | null = null;
   let isClosed = false;
 
   async function openStorage(): Promise<StorageHandles> {
@@ -116,6 +117,7 @@ export function createAccountStorage(options: AccountStorageOptions): AccountSto
       isClosed = false;
     },
     close: () => closeWith(closeConnection),
-    erase: () => closeWith(eraseStorage),
+    // A second erasure would create the database again in order to delete it.
+    erase: () => (erasing ??= closeWith(eraseStorage)),
   };
 }
