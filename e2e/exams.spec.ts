@@ -18,7 +18,7 @@ test('acceptance 06: a pinned exam 10 days ahead reads "10 days" after signing i
   const page = await openApp({ user, time: TIME });
   await page.getByRole('button', { name: /Pin your next exam/ }).click();
   await addPersonalExam(page, 'Mock exam', '21 January 2027');
-  await page.getByRole('button', { name: 'Pin Mock exam' }).click();
+  await page.getByRole('button', { name: 'Pin Mock exam', exact: true }).click();
   await expect(page.getByRole('button', { name: 'Unpin Mock exam' })).toBeVisible();
 
   await page.goto('/settings');
