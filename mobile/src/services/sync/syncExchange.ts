@@ -30,10 +30,7 @@ const MAX_UPLOAD_JSON_LENGTH = 330_000;
  * Builds the next request from the outbox and the reupload queue. `isTruncated` is true when the
  * server's limits left pending rows out.
  */
-export async function buildSyncRequest({
-  connection,
-  outbox,
-}: StorageHandles): Promise<{
+export async function buildSyncRequest({ connection, outbox }: StorageHandles): Promise<{
   request: FullSyncRequest;
   isTruncated: boolean;
   isFirstSync: boolean;
