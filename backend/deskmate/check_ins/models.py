@@ -11,7 +11,7 @@ from deskmate.core.database import Table, build_enum_type
 class CheckIn(Table, table=True):
     __tablename__ = "check_ins"
     __table_args__ = (
-        UniqueConstraint("user_id", "local_date", "kind"),
+        UniqueConstraint("user_id", "local_date", "kind", postgresql_include=["day_second"]),
         # Without `user_id` PostgreSQL deduplicates equal entries, which makes counting faster.
         Index("ix_check_ins_ranking", "local_date", "kind", "day_second"),
     )

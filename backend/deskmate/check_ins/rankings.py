@@ -5,7 +5,7 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Uuid, any_, bindparam, func, or_, select, union
+from sqlalchemy import ColumnElement, Uuid, bindparam, func, or_, select, union, union_all
 from sqlmodel import col
 
 from deskmate.blocks.queries import select_blocked_user_ids
@@ -17,10 +17,9 @@ from deskmate.users.models import User
 from deskmate.users.queries import select_user_summary
 
 _VIEWER_ID = bindparam("viewer_id", type_=Uuid)
-_EXCLUDED_USER_IDS = union(
-    select(col(User.id))
-    .where(or_(col(User.hide_from_rankings), col(User.suspended_at).is_not(None)))
-    .correlate(None),
+_IS_UNRANKED = or_(col(User.hide_from_rankings), col(User.suspended_at).is_not(None))
+_EXCLUDED_USER_QUERIES = (
+    select(col(User.id)).where(_IS_UNRANKED).correlate(None),
     select_blocked_user_ids(_VIEWER_ID),
 )
 
@@ -36,12 +35,11 @@ class _RankingQuery:
         *,
         descending: bool,
     ) -> None:
-        ranked_rows = select(user_id.label("user_id"), value.label("value")).where(
-            *conditions, user_id.not_in(_EXCLUDED_USER_IDS)
-        )
+        rows = select(user_id.label("user_id"), value.label("value")).where(*conditions)
         order = value.desc() if descending else value
         top_rows = (
-            ranked_rows.add_columns(func.rank().over(order_by=order).label("rank"))
+            rows.add_columns(func.rank().over(order_by=order).label("rank"))
+            .where(user_id.not_in(union_all(*_EXCLUDED_USER_QUERIES)))
             .order_by(order, user_id)
             .limit(RANKING_SIZE)
             .subquery()
@@ -52,19 +50,30 @@ class _RankingQuery:
             .order_by(top_rows.c.rank, top_rows.c.user_id)
         )
 
-        own_row = ranked_rows.where(user_id == _VIEWER_ID).subquery()
+        own_row = rows.where(user_id == _VIEWER_ID).subquery()
         is_better = value > own_row.c.value if descending else value < own_row.c.value
+        better_count = select(func.count()).where(*conditions, is_better).scalar_subquery()
         # Subtracting the few excluded rows is faster than checking every row against them.
-        # Their ids are an array, so that PostgreSQL looks each up instead of scanning again.
-        better_count = select(func.count()).where(*conditions, is_better)
-        excluded_count = better_count.where(
-            user_id == any_(func.array(_EXCLUDED_USER_IDS.scalar_subquery()))
+        # The scalar subquery makes PostgreSQL look each one up instead of scanning again.
+        excluded = union(*_EXCLUDED_USER_QUERIES).subquery()
+        is_excluded_user_better = (
+            select(is_better)
+            .where(*conditions, user_id == excluded.c.id)
+            .correlate(own_row, excluded)
+            .scalar_subquery()
         )
-        self._select_own_entry = select(
-            (better_count.scalar_subquery() - excluded_count.scalar_subquery() + 1).label("rank"),
-            select_user_summary().label("user"),
-            own_row.c.value,
-        ).join_from(own_row, User, col(User.id) == own_row.c.user_id)
+        excluded_count = (
+            select(func.count()).select_from(excluded).where(is_excluded_user_better)
+        ).scalar_subquery()
+        self._select_own_entry = (
+            select(
+                (better_count - excluded_count + 1).label("rank"),
+                select_user_summary().label("user"),
+                own_row.c.value,
+            )
+            .join_from(own_row, User, col(User.id) == own_row.c.user_id)
+            .where(~_IS_UNRANKED)
+        )
 
     async def fetch_ranking(
         self, context: Context, viewer_id: UUID, parameters: Parameters

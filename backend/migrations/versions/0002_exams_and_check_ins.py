@@ -52,7 +52,11 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_check_ins")),
         sa.UniqueConstraint(
-            "user_id", "local_date", "kind", name=op.f("uq_check_ins_user_id_local_date_kind")
+            "user_id",
+            "local_date",
+            "kind",
+            name=op.f("uq_check_ins_user_id_local_date_kind"),
+            postgresql_include=["day_second"],
         ),
     )
     op.create_index(
