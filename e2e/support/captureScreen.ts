@@ -39,9 +39,33 @@ async function checkAccessibility(page: Page, name: string): Promise<void> {
   expect.soft(seriousViolations, `accessibility of ${name}`).toEqual([]);
 }
 
+/** The preview has no text size setting, so this enlarges the rendered text as `Text` would. */
+async function captureLargeText(page: Page): Promise<Buffer> {
+  const restoreText = await page.evaluateHandle(() => {
+    const texts = Array.from(
+      document.querySelectorAll<HTMLElement>('[dir=auto]:not([aria-hidden], [aria-hidden] > *)'),
+      (element) => {
+        const { fontSize, lineHeight } = getComputedStyle(element);
+        const { cssText } = element.style;
+        return { element, cssText, size: parseFloat(fontSize), height: parseFloat(lineHeight) };
+      },
+    );
+    for (const { element, size, height } of texts) {
+      const scale = size >= 25 ? 1.15 : 1.3;
+      element.style.fontSize = `${size * scale}px`;
+      element.style.lineHeight = `${height * scale}px`;
+    }
+    return () => texts.forEach(({ element, cssText }) => (element.style.cssText = cssText));
+  });
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  const image = await page.screenshot();
+  await restoreText.evaluate((restore) => restore());
+  return image;
+}
+
 /**
  * Writes screenshots/<name>.png: the current screen in both themes and languages, on a regular and
- * a small phone. It also scans the screen with axe, in both themes.
+ * a small phone, and once with 130% text. It also scans the screen with axe, in both themes.
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   const images = [];
@@ -62,7 +86,10 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   await page.setViewportSize(PHONE_VIEWPORT);
   await applyPreferences(page, DEFAULT_PREFERENCES);
 
-  const width = PREFERENCE_VARIANTS.length * (PHONE_VIEWPORT.width + SHEET_GAP) - SHEET_GAP;
+  const lastColumnLeft = PREFERENCE_VARIANTS.length * (PHONE_VIEWPORT.width + SHEET_GAP);
+  images.push({ input: await captureLargeText(page), left: lastColumnLeft, top: 0 });
+
+  const width = lastColumnLeft + PHONE_VIEWPORT.width;
   const height = PHONE_VIEWPORT.height + SHEET_GAP + SMALL_PHONE_VIEWPORT.height;
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   await sharp({ create: { width, height, channels: 3, background: '#8A8A99' } })
