@@ -30,7 +30,9 @@ interface SignedInProviderProps {
 
 function SignedInProvider({ userId, children }: SignedInProviderProps): ReactElement {
   const [queryClient] = useState(createQueryClient);
-  const [persistOptions] = useState(() => createPersistOptions(userId));
+  const [persistOptions] = useState(() =>
+    createPersistOptions(userId, () => useAuthStore.getState().user?.id === userId),
+  );
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
       <LocalDataProvider userId={userId}>

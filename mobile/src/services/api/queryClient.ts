@@ -23,12 +23,18 @@ export function getQueryCacheKey(userId: string): string {
   return `queryCache:${userId}`;
 }
 
+/** Writes are throttled, so one can come due after a sign-out has removed the cache. It is dropped. */
 export function createPersistOptions(
   userId: string,
+  isSignedIn: () => boolean,
 ): PersistQueryClientProviderProps['persistOptions'] {
   return {
     persister: createAsyncStoragePersister({
-      storage: AsyncStorage,
+      storage: {
+        getItem: (key) => AsyncStorage.getItem(key),
+        setItem: (key, value) => (isSignedIn() ? AsyncStorage.setItem(key, value) : undefined),
+        removeItem: (key) => AsyncStorage.removeItem(key),
+      },
       key: getQueryCacheKey(userId),
     }),
     buster: CACHE_VERSION,
