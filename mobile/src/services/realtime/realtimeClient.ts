@@ -35,12 +35,15 @@ type Acknowledgement<Reply> = { data: Reply } | { error: { code: string; message
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
 const MAX_RECONNECTION_DELAY_MS = 5000;
+/** An attempt that is closed during its handshake is repeated only after this timeout. */
+const CONNECTION_TIMEOUT_MS = 5000;
 
 export function createRealtimeClient(apiUrl: string): RealtimeClient {
   const socket: Socket = io(apiUrl, {
     autoConnect: false,
     transports: ['websocket'],
     reconnectionDelayMax: MAX_RECONNECTION_DELAY_MS,
+    timeout: CONNECTION_TIMEOUT_MS,
   });
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
