@@ -59,7 +59,7 @@ test('a post with formatting and photos is liked and commented on by a second ac
   await page.getByRole('textbox', { name: 'Title' }).fill(title);
   await typeFormattedBody(page);
   await addPhotos(page, [await createImageFile('teal', 3000, 1500), await createImageFile('pink')]);
-  await expect(page.getByRole('img', { name: 'Photo 2', exact: true }).last()).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Photo 2', exact: true })).toBeVisible();
   await page.getByRole('button', { name: 'Publish' }).dblclick();
   await expect(page.getByRole('heading', { name: title })).toBeVisible();
 
@@ -102,13 +102,13 @@ test('a draft survives a failed upload and a restart', async ({ openApp }) => {
   await body.fill("It's <half> done");
   await addPhotos(page, [await createImageFile('teal')]);
   await page.getByRole('button', { name: 'Retry photo 1' }).click();
-  await expect(page.getByRole('img', { name: 'Photo 1', exact: true }).last()).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Photo 1', exact: true })).toBeVisible();
   await page.goto('/notes');
   await page.getByRole('button', { name: 'Write a post' }).click();
 
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('错题本');
   await expect(body).toHaveText("It's <half> done");
-  await expect(page.getByRole('img', { name: 'Photo 1', exact: true }).last()).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Photo 1', exact: true })).toBeVisible();
 });
 
 test('a focus-tree post started from the Grove shows the session', async ({ openApp }) => {

@@ -30,13 +30,22 @@ export function DraftImageTile({
   const { upload, localUri, progress, error } = image;
   return (
     <View style={styles.tile}>
-      <Image
-        accessibilityLabel={upload ? t('posts.images.uploaded', { number }) : ''}
-        source={upload ? resolveApiUrl(upload.thumbnailUrl) : localUri}
-        placeholder={localUri && { uri: localUri }}
-        placeholderContentFit="cover"
-        style={styles.image}
-      />
+      {/* The label is on the frame, which holds two pictures while the upload replaces its local copy. */}
+      <View
+        accessible
+        role="img"
+        aria-label={t('posts.images.uploaded', { number })}
+        aria-hidden={!upload}
+        style={styles.frame}
+      >
+        <Image
+          accessibilityLabel=""
+          source={upload ? resolveApiUrl(upload.thumbnailUrl) : localUri}
+          placeholder={localUri && { uri: localUri }}
+          placeholderContentFit="cover"
+          style={styles.image}
+        />
+      </View>
       {!upload && !error && (
         <View
           accessible
@@ -72,6 +81,7 @@ export function DraftImageTile({
 
 const useStyles = createStyles((palette) => ({
   tile: { width: TILE_SIZE, height: TILE_SIZE },
+  frame: { flex: 1 },
   image: { flex: 1, borderRadius: radius.field, backgroundColor: palette.surfaceVariant },
   scrim: {
     position: 'absolute',
